@@ -1,0 +1,9 @@
+import type { PushList, PushLists } from "@/shared/schemas/sync";
+
+/** One thing to upload, under the authority of the user who made it. */
+export type NewEntry = {
+  [List in PushList]: { event_id: string; user_id: string; list: List; body: PushLists[List] };
+}[PushList];
+
+/** `counter` orders the outbox, since the clock can't be trusted to. */
+export type Entry = NewEntry & { counter: number };
