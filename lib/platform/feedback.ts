@@ -1,0 +1,12 @@
+import * as Haptics from "expo-haptics";
+
+const vibrations = {
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  touch: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+};
+
+/** In a browser this ends in `navigator.vibrate`. A device that can't vibrate must not spoil a sale. */
+export function vibrate(kind: keyof typeof vibrations): void {
+  vibrations[kind]().catch(() => {});
+}
