@@ -1,0 +1,8 @@
+/** Adds `sign` times each of `more`'s figures to the same figure of `sums`, in place. */
+export function addInto<Key extends string>(
+  sums: Record<Key, number>,
+  more: Readonly<Partial<Record<NoInfer<Key>, number>>>,
+  sign: 1 | -1 = 1,
+): void {
+  for (const key in more) sums[key] += sign * (more[key] ?? 0);
+}
