@@ -31,11 +31,16 @@ export function readPages(tag: Tag, first: number, last: number): Promise<Uint8A
   return exchangeFor(tag, [0x3a, first, last], (last - first + 1) * page_bytes);
 }
 
+/** Resolves to the tag's two-byte reply if the password is right. */
+export function sendPassword(tag: Tag, password: Uint8Array): Promise<Uint8Array> {
+  return exchangeFor(tag, [0x1b, ...password], 2);
+}
+
 export async function authenticate(
   tag: Tag,
   secret: { password: Uint8Array; pack: Uint8Array },
 ): Promise<void> {
-  const pack = await exchangeFor(tag, [0x1b, ...secret.password], 2);
+  const pack = await sendPassword(tag, secret.password);
   if (bytesToHex(pack) !== bytesToHex(secret.pack))
     throw new TagFailure("The tag gave the wrong password reply");
 }
