@@ -68,7 +68,7 @@ export function createEmulatedReader(): EmulatedReader {
         return new Promise((resolve) => {
           waiting = resolve;
           handOver();
-          if (waiting) listening.setState(true);
+          listening.setState(waiting !== null);
         });
       },
       async close(): Promise<void> {
