@@ -7,9 +7,11 @@ import type { Event, EventWithMemberships, Role } from "@/shared/schemas/events"
 import type { MenuItem } from "@/shared/schemas/stall-work";
 
 import type { Api } from "./api/api";
-import type { Entry, NewEntry } from "./outbox/entries";
-import type { WriteJournal } from "./outbox/write-journal";
+import type { Outbox } from "./outbox/outbox";
 import type { Ports, Unsubscribe } from "./ports";
+
+export type { Outbox, OutboxState } from "./outbox/outbox";
+export type { Delivery } from "./outbox/streams";
 
 /** The event and role that the user chose on the Event picker. */
 export interface Workplace {
@@ -61,29 +63,6 @@ export interface Replica {
   blockReason(card_uid: string): BlockReason | null;
   /** Applies the server's word on one card at once, ahead of the next pull. */
   learn(card: CardAccount): void;
-}
-
-export interface OutboxState {
-  /** Approved and declined transactions that the server has not answered for: the pill's number. */
-  pending_transactions: number;
-  pending: number;
-  failed: number;
-  damaged: number;
-}
-
-export type Delivery = { stage: "pending" | "acknowledged" } | { stage: "failed"; reason: string };
-
-export interface Outbox extends WriteJournal {
-  state: StoreApi<OutboxState>;
-  /** Resolves once the entry is durable; rejects if it can't be stored. */
-  add(entry: NewEntry): Promise<void>;
-  /** Every entry still on the phone, oldest first. An open shift and its records are never trimmed. */
-  entries(): Iterable<Entry>;
-  deliveryOf(entry: Entry): Delivery;
-  /** What was set aside because it couldn't be read. */
-  damaged(): readonly { place: string; text: string }[];
-  /** Called for each new entry, once it is durable and before the call that made it resolves. */
-  onEntry(listener: (entry: Entry) => void): Unsubscribe;
 }
 
 export interface SyncState {
