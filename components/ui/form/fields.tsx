@@ -1,0 +1,95 @@
+import { useField, useFormikContext } from "formik";
+import type { ReactNode } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { useColors } from "@/hooks/use-colors";
+
+import { Chips, type Option } from "../chips";
+import { cn } from "../cn";
+import { SwitchRow } from "../switch-row";
+import { DateInput } from "./date-input";
+import { FieldFrame, type FrameProps, inputClass } from "./field-frame";
+import { Select } from "./select";
+
+export interface FieldProps extends Omit<FrameProps, "error"> {
+  name: string;
+}
+
+interface Binding<Value> extends FrameProps {
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/**
+ * Errors show from the first submit on. Shown at blur, they would move the button from under the thumb.
+ * The shared rules read "must not be empty", so the label is put in front of those.
+ */
+export function useBinding<Value>({ name, label, hint }: FieldProps): Binding<Value> {
+  const [{ value }, { error, touched }, { setValue }] = useField<Value>(name);
+  const sentence = error && /^[a-z]/.test(error) ? `${label} ${error}` : error;
+  return {
+    label,
+    hint,
+    value,
+    error: touched ? sentence : undefined,
+    onChange: (next) => void setValue(next),
+  };
+}
+
+export type TextFieldProps = FieldProps & Omit<TextInputProps, "value" | "onChangeText">;
+
+export function TextField({ name, label, hint, className, ...input }: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const { submitForm } = useFormikContext();
+  const { value, onChange, ...frame } = useBinding<string>({ name, label, hint });
+  return (
+    <FieldFrame {...frame}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(frame.error)}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={input.multiline ? undefined : () => void submitForm()}
+        placeholderTextColor={colors.muted}
+        textAlignVertical={input.multiline ? "top" : "center"}
+        className={cn(
+          inputClass(frame.error),
+          "web:outline-primary",
+          input.multiline && "min-h-24 py-3",
+          className,
+        )}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+export function EmailField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField inputMode="email" autoCapitalize="none" autoComplete="email" autoCorrect={false} {...props} />
+  );
+}
+
+type ChoiceProps = FieldProps & { options: readonly Option<string>[] };
+
+export function PickerField({ options, ...field }: ChoiceProps): ReactNode {
+  return <Select {...useBinding<string>(field)} options={options} />;
+}
+
+/** For two to four choices, which are quicker in view than in a picker. */
+export function ChipsField({ options, ...field }: ChoiceProps): ReactNode {
+  const { value, onChange, ...frame } = useBinding<string>(field);
+  return (
+    <FieldFrame {...frame}>
+      <Chips wrap label={field.label} options={options} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}
+
+export function DateField(field: FieldProps): ReactNode {
+  return <DateInput {...useBinding<string>(field)} />;
+}
+
+export function SwitchField(field: FieldProps): ReactNode {
+  return <SwitchRow {...useBinding<boolean>(field)} />;
+}

@@ -1,0 +1,56 @@
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColors } from "@/hooks/use-colors";
+
+import { Icon, type IconName } from "./icon";
+
+interface TabBar {
+  screenOptions: BottomTabNavigationOptions;
+  screenListeners: { tabPress(): void };
+}
+
+const screenListeners = {
+  tabPress(): void {
+    // A browser has only the full vibration, which at a till means a verdict.
+    if (Platform.OS !== "web") void impactAsync(ImpactFeedbackStyle.Light);
+  },
+};
+
+/** Spread it over `Tabs`. */
+export function useTabBar(): TabBar {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return {
+    screenListeners,
+    screenOptions: {
+      headerShown: false,
+      tabBarActiveTintColor: colors.primary,
+      tabBarInactiveTintColor: colors.muted,
+      tabBarHideOnKeyboard: Platform.OS === "android",
+      tabBarLabelPosition: "below-icon",
+      tabBarAllowFontScaling: false,
+      tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+      tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors["on-fill"], fontWeight: "700" },
+      tabBarStyle: {
+        height: 62 + bottom,
+        paddingTop: 4,
+        paddingBottom: 2 + bottom,
+        backgroundColor: colors.surface,
+        borderTopColor: colors.border,
+      },
+    },
+  };
+}
+
+/** One tab's options. A count of 0 shows no badge. */
+export function tab(title: string, icon: IconName, count = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: count > 0 ? `${title}, ${count}` : title,
+    tabBarBadge: count > 99 ? "99+" : count || undefined,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { cn } from "./cn";
+import { type Ink, inkClass } from "./tones";
+
+const variants = {
+  /** An amount read at arm's length. */
+  display: "text-5xl font-extrabold tracking-tight",
+  figure: "text-3xl font-extrabold tracking-tight",
+  title: "text-2xl font-bold",
+  heading: "text-lg font-bold",
+  row: "text-base font-semibold",
+  body: "text-base",
+  label: "text-sm font-semibold",
+  caption: "text-xs",
+};
+
+/** Type that is large already grows less with the phone's text size, as the system's own does. */
+const maxGrowth: Partial<Record<keyof typeof variants, number>> = { display: 1.2, figure: 1.3, title: 1.5 };
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  /** Muted for a caption, else the foreground. */
+  tone?: Ink;
+}
+
+export function Text({ variant = "body", tone, className, ...props }: TextProps): ReactNode {
+  const ink = tone ?? (variant === "caption" ? "muted" : "foreground");
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxGrowth[variant] ?? 2}
+      className={cn("shrink", variants[variant], inkClass[ink], className)}
+      {...props}
+    />
+  );
+}

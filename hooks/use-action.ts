@@ -1,0 +1,27 @@
+import { useRef, useState } from "react";
+
+export interface Action {
+  run(): void;
+  busy: boolean;
+}
+
+/** Runs `task` at a press. While its promise is open, further presses do nothing. */
+export function useAction(task: () => unknown, onError: (error: unknown) => void): Action {
+  const [busy, setBusy] = useState(false);
+  // A second press can come before the render that shows the first.
+  const running = useRef(false);
+
+  function run(): void {
+    if (running.current) return;
+    const result = task();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    void result.catch(onError).finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return { run, busy };
+}
