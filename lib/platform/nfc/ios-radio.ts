@@ -56,9 +56,10 @@ function openSheet(state: StoreApi<ReaderState>, end: (why: ScanEnd) => void): R
     return (polling ??= uidAfter(NfcManager.restartTechnologyRequestIOS()));
   }
 
-  // The only news of a sheet that closes while a tag is connected. Before `showing`, it is the last sheet's news.
-  NfcManager.setEventListener(NfcEvents.SessionClosed, (error) => {
-    if (showing && !finished) end(endOf(error, state));
+  // The only news of a sheet that closes while a tag is connected. It doesn't say which sheet it is about.
+  NfcManager.setEventListener(NfcEvents.SessionClosed, async (error) => {
+    const closed = showing && !(await NfcManager.isTagSessionAvailableIOS());
+    if (closed && !finished) end(endOf(error, state));
   });
 
   return {

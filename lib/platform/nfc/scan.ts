@@ -10,7 +10,7 @@ const wait_timeout_ms = 60_000;
 const retry_pause_ms = 250;
 
 export interface PhoneScan extends Scan {
-  /** The first end stands, and is the answer to every later `next`. Resolves once the radio is free. */
+  /** Resolves once the radio is free. Every end but `unavailable`, which may pass, answers each later `next` too. */
   end(why: ScanEnd): Promise<void>;
 }
 
@@ -22,6 +22,8 @@ export function startScan(radio: Radio, turn: () => Promise<ScanEnd | null>): Ph
   let held: Tag | null = null;
   let waiter: ((result: Tag | ScanEnd) => void) | null = null;
   let stopTimer = (): void => {};
+  /** A search that began before the latest end must not deliver after it. */
+  let end_count = 0;
 
   function answer(result: Tag | ScanEnd): void {
     stopTimer();
@@ -31,10 +33,12 @@ export function startScan(radio: Radio, turn: () => Promise<ScanEnd | null>): Ph
 
   function end(why: ScanEnd, verdict?: Verdict): Promise<void> {
     if (ended) return freed;
-    ended = why;
+    if (why !== "unavailable") ended = why;
+    end_count++;
     held = null;
     answer(why);
     if (session) freed = session.finish(verdict);
+    session = null;
     return freed;
   }
 
@@ -59,13 +63,14 @@ export function startScan(radio: Radio, turn: () => Promise<ScanEnd | null>): Ph
   }
 
   async function search(prompt: string): Promise<void> {
-    const obstacle = await (session ? pause(retry_pause_ms) : turn());
-    if (obstacle) void end(obstacle);
-    if (ended) return;
-    session ??= radio.open((why) => void end(why));
-    const uid = await session.find(prompt);
-    if (ended || uid === null) return;
-    held = tagFor(uid, session);
+    const ends_before = end_count;
+    const obstacle = await (session ? pause(retry_pause_ms) : freed.then(turn));
+    if (end_count !== ends_before) return;
+    if (obstacle) return end(obstacle);
+    const connection = (session ??= radio.open((why) => void end(why)));
+    const uid = await connection.find(prompt);
+    if (end_count !== ends_before || uid === null) return;
+    held = tagFor(uid, connection);
     answer(held);
   }
 
