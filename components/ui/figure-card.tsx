@@ -22,6 +22,13 @@ interface FigureCardProps {
 
 const ink = { color: figureInk };
 
+/** A figure must not break across lines, so a long one is set smaller. */
+function sizeFor({ length }: string): string | undefined {
+  if (length > 12) return "text-[15px]/[34px]";
+  if (length > 10) return "text-[18px]/[34px]";
+  return length > 7 ? "text-[22px]/[34px]" : undefined;
+}
+
 export function FigureCard({
   label,
   value,
@@ -49,7 +56,13 @@ export function FigureCard({
         </View>
         {trend.length > 1 && <Sparkline points={trend} />}
       </View>
-      <Text variant="figure" style={ink} className={cn("tabular-nums", value.length > 8 && "text-2xl")}>
+      <Text
+        variant="figure"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={ink}
+        className={cn("tabular-nums", sizeFor(value))}
+      >
         {value}
       </Text>
       <Text variant="label" style={ink}>
@@ -72,7 +85,13 @@ function Sparkline({ points }: { points: readonly number[] }): ReactNode {
     .join("L");
   return (
     <View aria-hidden className="h-8 flex-1">
-      <Svg width="100%" height="100%" viewBox="0 0 100 32" preserveAspectRatio="none">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 32"
+        preserveAspectRatio="none"
+      >
         <Path d={`M${line}V32H0Z`} fill={figureInk} opacity={0.16} />
         <Path
           d={`M${line}`}
@@ -87,13 +106,13 @@ function Sparkline({ points }: { points: readonly number[] }): ReactNode {
   );
 }
 
-/** Two across on a phone, four on a tablet. A card whose figure needs more room takes it, and the rest move down. */
+/** Two across on a phone, four on a tablet. The narrowest phones get one. */
 export function FigureGrid({ children }: { children: ReactNode }): ReactNode {
-  const share = useIsTablet() ? "min-w-[22%]" : "min-w-[47%]";
+  const share = useIsTablet() ? "basis-[22%]" : "basis-[47%]";
   return (
     <View className="flex-row flex-wrap gap-3">
       {Children.toArray(children).map((card, index) => (
-        <View key={index} className={cn("max-w-full grow", share)}>
+        <View key={index} className={cn("min-w-[150px] grow", share)}>
           {card}
         </View>
       ))}

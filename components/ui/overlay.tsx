@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useFrontLayer } from "@/hooks/use-front-layer";
+
 import { cn } from "./cn";
 import { ThemeScope } from "./theme-provider";
 import { ToastHost } from "./toast";
@@ -17,6 +19,7 @@ interface OverlayProps {
 /** What sheets and dialogs stand on. It is a system modal, so it also covers a full-screen form on iOS. */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const inFront = useFrontLayer();
   return (
     <Modal
       transparent
@@ -26,6 +29,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
       animationType={Platform.OS === "web" ? "none" : "fade"}
       supportedOrientations={["portrait", "landscape"]}
       aria-label={label}
+      aria-hidden={Platform.OS === "web" && !inFront}
       onRequestClose={onClose}
     >
       <ThemeScope>
@@ -36,7 +40,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
           >
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
             {children}
-            <ToastHost />
+            {inFront && <ToastHost />}
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>

@@ -5,6 +5,8 @@ import { createContext, type ReactNode, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnyLayerOpen } from "@/hooks/use-front-layer";
+
 import { IconButton } from "./button";
 import { cn } from "./cn";
 import { Text } from "./text";
@@ -48,6 +50,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const { width = "list", scroll = true, footer, children } = props;
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const covered = useAnyLayerOpen();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const label = useContext(ScreenLabel);
   const column = cn("w-full self-center px-4", widths[width]);
@@ -75,7 +78,7 @@ export function Screen(props: ScreenProps): ReactNode {
           ) : (
             <View className={cn(column, "flex-1 gap-3 pt-1", props.contentClassName)}>{children}</View>
           )}
-          {focused && <ToastHost />}
+          {focused && !covered && <ToastHost />}
         </View>
         {footer ? <View className={cn(column, "gap-2 py-3")}>{footer}</View> : null}
       </KeyboardAvoidingView>

@@ -1,9 +1,9 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/hooks/use-colors";
+import { vibrate } from "@/lib/platform/feedback";
 
 import { Icon, type IconName } from "./icon";
 
@@ -15,7 +15,7 @@ interface TabBar {
 const screenListeners = {
   tabPress(): void {
     // A browser has only the full vibration, which at a till means a verdict.
-    if (Platform.OS !== "web") void impactAsync(ImpactFeedbackStyle.Light);
+    if (Platform.OS !== "web") vibrate("touch");
   },
 };
 

@@ -6,9 +6,9 @@ import { type Ink, inkClass } from "./tones";
 
 const variants = {
   /** An amount read at arm's length. */
-  display: "text-5xl font-extrabold tracking-tight",
-  figure: "text-3xl font-extrabold tracking-tight",
-  title: "text-2xl font-bold",
+  display: "text-[48px]/[56px] font-extrabold tracking-tight",
+  figure: "text-[28px]/[34px] font-extrabold tracking-tight",
+  title: "text-[24px]/[30px] font-bold",
   heading: "text-lg font-bold",
   row: "text-base font-semibold",
   body: "text-base",
@@ -16,8 +16,8 @@ const variants = {
   caption: "text-xs",
 };
 
-/** Type that is large already grows less with the phone's text size, as the system's own does. */
-const maxGrowth: Partial<Record<keyof typeof variants, number>> = { display: 1.2, figure: 1.3, title: 1.5 };
+/** Type that is large already grows less with the phone's text size, and not at all with a browser's. */
+const maxGrowth: Partial<Record<keyof typeof variants, number>> = { display: 1.1, figure: 1.2, title: 1.2 };
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId } from "react";
+import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { create } from "zustand";
 
@@ -6,16 +6,10 @@ import { errorMessage } from "./error-message";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-interface Toasts {
-  shown: { message: string; failed: boolean } | null;
-  /** Phones draw each modal in a window of its own, so the toast goes to the host that opened last. */
-  hosts: string[];
-}
-
-const useToasts = create<Toasts>(() => ({ shown: null, hosts: [] }));
+const useToast = create<{ message: string; failed: boolean } | null>(() => null);
 
 function show(message: string, failed: boolean): void {
-  useToasts.setState({ shown: { message, failed } });
+  useToast.setState({ message, failed }, true);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -27,19 +21,13 @@ export function toastError(error: unknown): void {
   show(errorMessage(error), true);
 }
 
-/** Floats above the bottom of its parent, and lets touches through. */
+/** Floats above the bottom of its parent, and lets touches through. Only what is in front mounts one. */
 export function ToastHost(): ReactNode {
-  const id = useId();
-  const shown = useToasts(({ shown, hosts }) => (hosts.at(-1) === id ? shown : null));
-
-  useEffect(() => {
-    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+  const shown = useToast();
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => useToasts.setState({ shown: null }), shown.failed ? 7000 : 3000);
+    const timer = setTimeout(() => useToast.setState(null, true), shown.failed ? 7000 : 3000);
     return () => clearTimeout(timer);
   }, [shown]);
 
