@@ -16,4 +16,18 @@ export const limits = {
   page_size_max: 500,
   body_bytes: 4 * 1024 * 1024,
   body_depth: 8,
+  /** For the routes that need no token. */
+  public_body_bytes: 4 * 1024,
+  code_lifetime_minutes: 10,
+  attempts_per_code: 5,
+  /** These two count codes since the address last signed in. */
+  codes_per_email_per_10_minutes: 5,
+  codes_per_email_per_day: 30,
+  codes_per_network_address_per_10_minutes: 1000,
+  invitations_per_user_per_day: 2000,
+  /** Sync is not counted. */
+  requests_per_user_per_minute: 30_000,
+  token_lifetime_days: 30,
+  upload_token_lifetime_days: 365,
+  wristbands_per_event: 200,
 } as const;

@@ -32,13 +32,13 @@ export interface Route {
 const nothing = z.object({});
 const cardScope = { uid: cardUid };
 
-function route<Input extends z.ZodType, Output extends z.ZodType>(
-  access: Access,
+function route<Rule extends Access, Input extends z.ZodType, Output extends z.ZodType>(
+  access: Rule,
   address: `${Uppercase<Route["method"]>} /${string}`,
   summary: string,
   input: Input,
   output: Output,
-): Omit<Route, "input" | "output"> & { input: Input; output: Output } {
+): Omit<Route, "access" | "input" | "output"> & { access: Rule; input: Input; output: Output } {
   const [method, path] = address.split(" ");
   return { method: method.toLowerCase() as Route["method"], path, access, summary, input, output };
 }

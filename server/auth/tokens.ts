@@ -1,0 +1,60 @@
+import { randomUUID, subtle } from "node:crypto";
+
+import { errors, jwtVerify, SignJWT } from "jose";
+
+import { limits } from "@/shared/limits";
+import type { User } from "@/shared/schemas/auth";
+
+import { keyFor } from "./secret";
+
+type TokenKind = "sign_in" | "upload";
+
+export interface Caller {
+  user_id: string;
+  email: string;
+  token: { id: string; kind: TokenKind; issued_at_ms: number; expires_at_ms: number };
+}
+
+export interface Tokens {
+  issue(user: User, kind: TokenKind, issued_at_ms: number): Promise<string>;
+  /** Null if it is forged or expired. Whether it was revoked is for the database to say. */
+  verify(token: string): Promise<Caller | null>;
+}
+
+interface Claims {
+  sub: string;
+  jti: string;
+  exp: number;
+  email: string;
+  kind: TokenKind;
+  issued_at_ms: number;
+}
+
+const lifetime_days: Record<TokenKind, number> = {
+  sign_in: limits.token_lifetime_days,
+  upload: limits.upload_token_lifetime_days,
+};
+
+export async function createTokens(secret: Buffer, clock: () => Date): Promise<Tokens> {
+  const key = await subtle.importKey("raw", keyFor(secret, "tokens"), { name: "HMAC", hash: "SHA-256" }, false, [
+    "sign",
+    "verify",
+  ]);
+  return {
+    issue({ id, email }, kind, issued_at_ms) {
+      const exp = Math.floor(issued_at_ms / 1000) + lifetime_days[kind] * 24 * 60 * 60;
+      const claims = { sub: id, jti: randomUUID(), exp, email, kind, issued_at_ms } satisfies Claims;
+      return new SignJWT(claims).setProtectedHeader({ alg: "HS256" }).sign(key);
+    },
+    async verify(token) {
+      try {
+        const { payload } = await jwtVerify<Claims>(token, key, { algorithms: ["HS256"], currentDate: clock() });
+        const { sub, jti, exp, email, kind, issued_at_ms } = payload;
+        return { user_id: sub, email, token: { id: jti, kind, issued_at_ms, expires_at_ms: exp * 1000 } };
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return null;
+        throw error;
+      }
+    },
+  };
+}

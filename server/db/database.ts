@@ -1,0 +1,98 @@
+import { createHash } from "node:crypto";
+
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import pg from "pg";
+
+/** SQL that each connection parses once. */
+export interface Statement {
+  name: string;
+  text: string;
+}
+
+/**
+ * PostgreSQL and the embedded database are both reached through node-postgres, so they behave alike. In raw
+ * rows, `bigint` and `numeric` arrive as numbers and `timestamptz` as ISO 8601 text. An array parameter becomes
+ * a SQL array, so pass JSON as a string.
+ */
+export interface Database {
+  orm: Omit<NodePgDatabase, "transaction">;
+  query<Row>(statement: Statement | string, values?: unknown[]): Promise<Row[]>;
+  /**
+   * Commits if `work` resolves. Inside, use only `tx`: the embedded database has one connection, so the outer
+   * database would wait for it. Calling this on `tx` joins the open transaction.
+   */
+  transaction<Result>(work: (tx: Database) => Promise<Result>, mode?: TransactionMode): Promise<Result>;
+}
+
+type TransactionMode = "read committed" | "repeatable read, read only";
+
+const { builtins, getTypeParser, setTypeParser } = pg.types;
+const parseDate = getTypeParser(builtins.TIMESTAMPTZ);
+setTypeParser(builtins.INT8, Number);
+setTypeParser(builtins.NUMERIC, Number);
+setTypeParser(builtins.TIMESTAMPTZ, (text) => parseDate(text).toISOString());
+
+/** For fixed SQL on a busy path. Call it once, at the top of a module. */
+export function prepared(text: string): Statement {
+  return { name: createHash("sha256").update(text).digest("hex").slice(0, 32), text };
+}
+
+/** Unlike `pool.query`, this keeps the connection, and its prepared statements, after a failed query. */
+export async function withConnection<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await work(client);
+  } finally {
+    client.release();
+  }
+}
+
+type Send = (query: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
+
+function databaseOver(send: Send, transaction: Database["transaction"]): Database {
+  let orm: Database["orm"] | undefined;
+  return {
+    get orm() {
+      return (orm ??= drizzle({ client: { query: send } as pg.Client }));
+    },
+    async query(statement, values) {
+      // A copy, because node-postgres writes the values into the object that it is given.
+      const { rows } = await send(typeof statement === "string" ? { text: statement } : { ...statement }, values);
+      return rows;
+    },
+    transaction,
+  };
+}
+
+async function inTransaction<Result>(
+  client: pg.PoolClient,
+  work: (tx: Database) => Promise<Result>,
+  mode: TransactionMode,
+): Promise<Result> {
+  const tx: Database = databaseOver(
+    (query, values) => client.query(query, values),
+    (inner) => inner(tx),
+  );
+  await client.query(`begin isolation level ${mode}`);
+  let result: Result;
+  try {
+    result = await work(tx);
+  } catch (error) {
+    await client.query("rollback");
+    throw error;
+  }
+  // After a failed statement whose error was swallowed, PostgreSQL answers COMMIT with a quiet rollback.
+  const { command } = await client.query("commit");
+  if (command !== "COMMIT") throw new Error("The transaction was rolled back, because a statement in it failed");
+  return result;
+}
+
+export function databaseOn(pool: pg.Pool): Database {
+  return databaseOver(
+    (query, values) => withConnection(pool, (client) => client.query(query, values)),
+    (work, mode = "read committed") => withConnection(pool, (client) => inTransaction(client, work, mode)),
+  );
+}

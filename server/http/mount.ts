@@ -1,0 +1,40 @@
+import { type RequestHandler, Router } from "express";
+
+import { type Route, type RouteName, routes } from "@/shared/routes";
+
+import { authorize, identify } from "./access";
+import { Download } from "./download";
+import type { Handlers, Services, SignedIn } from "./handler";
+import { checkInput, fieldReader } from "./input";
+
+type AnyHandler = (context: object) => Promise<unknown>;
+
+function serve(route: Route, handler: AnyHandler, services: Services): RequestHandler {
+  const readFields = fieldReader(route);
+  return async (request, response) => {
+    response.set("Cache-Control", "no-store");
+    const caller =
+      route.access === "public" ? null : await identify(services.tokens, route.access, request.get("authorization"));
+    const fields = await readFields(request, response);
+    const signedIn: SignedIn | null = caller && {
+      caller,
+      memberships: await authorize(services.db, route.access, caller, fields),
+    };
+    const input = checkInput(route.input, fields);
+    const reply = await handler({ ...services, ...signedIn, input, network_address: request.ip ?? "" });
+
+    if (reply instanceof Download) await reply.sendTo(response);
+    else if (reply === undefined) response.status(204).end();
+    else response.json(reply);
+  };
+}
+
+/** The only way into a handler, so no route can skip its access rule or its schema. */
+export function mountRoutes(handlers: Partial<Handlers>, services: Services): Router {
+  const router = Router();
+  for (const name of Object.keys(handlers) as RouteName[]) {
+    const route: Route = routes[name];
+    router[route.method](route.path, serve(route, handlers[name] as AnyHandler, services));
+  }
+  return router;
+}
