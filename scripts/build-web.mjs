@@ -4,7 +4,17 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-const sourceFolders = ["app", "assets", "components", "constants", "hooks", "lib", "plugins", "public", "shared"];
+const sourceFolders = [
+  "app",
+  "assets",
+  "components",
+  "constants",
+  "hooks",
+  "lib",
+  "plugins",
+  "public",
+  "shared",
+];
 const stampFile = "dist/web/.sources";
 
 const sources = [

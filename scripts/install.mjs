@@ -6,7 +6,8 @@ const packagesIn = (file) => (existsSync(file) ? JSON.parse(readFileSync(file, "
 
 const installed = packagesIn("node_modules/.package-lock.json");
 const upToDate = Object.entries(packagesIn("package-lock.json")).every(
-  ([path, { version, optional }]) => path === "" || (installed[path] ? installed[path].version === version : optional),
+  ([path, { version, optional }]) =>
+    path === "" || (installed[path] ? installed[path].version === version : optional),
 );
 
 if (!upToDate) {

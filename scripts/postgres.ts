@@ -51,7 +51,10 @@ export async function startPostgres(): Promise<Throwaway> {
   const inCluster = (name: string, args: string[]): Promise<unknown> =>
     run(program(name), ["-D", "data", ...args], { cwd: dir, ...owner });
 
-  await inCluster("initdb", "-U tapline -A scram-sha-256 --pwfile=password -E UTF8 --locale=C.UTF-8 -N".split(" "));
+  await inCluster(
+    "initdb",
+    "-U tapline -A scram-sha-256 --pwfile=password -E UTF8 --locale=C.UTF-8 -N".split(" "),
+  );
   await inCluster("pg_ctl", ["start", "-l", "log", "-o", `-h 127.0.0.1 -p ${port} -k ''`]);
   return {
     url: `postgres://tapline:${password}@127.0.0.1:${port}/postgres`,

@@ -37,12 +37,21 @@ async function drain(server: Server): Promise<void> {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { mailer, host = "127.0.0.1", port = 0, clock = () => new Date(), log = pino({ level: "error" }) } = options;
+  const {
+    mailer,
+    host = "127.0.0.1",
+    port = 0,
+    clock = () => new Date(),
+    log = pino({ level: "error" }),
+  } = options;
   const store = await openStore(options.storage, log);
   try {
     const secret = await loadSecret(store.db);
     const tokens = await createTokens(secret, clock);
-    const server = createApp(handlers, { db: store.db, clock, secret, tokens, mailer, log }, options).listen(port, host);
+    const server = createApp(handlers, { db: store.db, clock, secret, tokens, mailer, log }, options).listen(
+      port,
+      host,
+    );
     // Longer than the gap between a till's syncs, so that it keeps its connection.
     server.keepAliveTimeout = 65_000;
     await once(server, "listening");

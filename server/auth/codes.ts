@@ -56,11 +56,17 @@ export async function issueCode(
 }
 
 /** One statement counts the attempt and uses up a right code, so parallel guesses gain nothing. */
-export async function redeemCode({ db, clock, secret }: Services, email: string, code: string): Promise<boolean> {
+export async function redeemCode(
+  { db, clock, secret }: Services,
+  email: string,
+  code: string,
+): Promise<boolean> {
   const right = sql<boolean>`${signInCodes.code_hash} = ${hashOf(secret, email, code)}`;
   const [attempt] = await db.orm
     .update(signInCodes)
-    .set({ attempts: sql`case when ${right} then ${limits.attempts_per_code} else ${signInCodes.attempts} + 1 end` })
+    .set({
+      attempts: sql`case when ${right} then ${limits.attempts_per_code} else ${signInCodes.attempts} + 1 end`,
+    })
     .where(
       and(
         eq(signInCodes.email, email),

@@ -10,14 +10,22 @@ export const authHandlers: Handlers<"requestCode" | "verifyCode" | "signOut"> = 
     const code = await issueCode(services, email, network_address);
     await services.mailer.sendCode(email, code).catch((err: unknown) => {
       services.log.error({ err }, "A sign-in code could not be mailed");
-      throw new HttpError(502, "mail_failed", "The code could not be mailed. Check the address, or tell your organiser");
+      throw new HttpError(
+        502,
+        "mail_failed",
+        "The code could not be mailed. Check the address, or tell your organiser",
+      );
     });
   },
 
   async verifyCode({ input: { email, code }, ...services }) {
     const { db, clock, secret, tokens } = services;
     if (!(await redeemCode(services, email, code))) {
-      throw new HttpError(401, "wrong_code", "That code is wrong or has expired. Check it, or ask for a new one");
+      throw new HttpError(
+        401,
+        "wrong_code",
+        "That code is wrong or has expired. Check it, or ask for a new one",
+      );
     }
     const user = await ensureUser(db, secret, email);
     await acceptInvitations(db, user.id);
@@ -30,5 +38,6 @@ export const authHandlers: Handlers<"requestCode" | "verifyCode" | "signOut"> = 
     };
   },
 
-  signOut: ({ db, clock, caller, input }) => (input.everywhere ? revokeAllTokens : revokeToken)(db, caller, clock()),
+  signOut: ({ db, clock, caller, input }) =>
+    (input.everywhere ? revokeAllTokens : revokeToken)(db, caller, clock()),
 };

@@ -40,7 +40,9 @@ export function spendQuotas(db: Database, quotas: Quota[], now: Date): Promise<v
       }
     }
     const stale = tx.orm.select({ key: quotaCounts.key }).from(quotaCounts).where(lapsed);
-    await tx.orm.delete(quotaCounts).where(inArray(quotaCounts.key, stale.for("update", { skipLocked: true })));
+    await tx.orm
+      .delete(quotaCounts)
+      .where(inArray(quotaCounts.key, stale.for("update", { skipLocked: true })));
   });
 }
 

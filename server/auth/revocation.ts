@@ -17,7 +17,11 @@ export async function revokeToken(db: Database, { token }: Caller, now: Date): P
 }
 
 /** Upload tokens go too, since a lost phone's could invent records in the user's name. */
-export async function revokeAllTokens(db: Database, { user_id, email, token }: Caller, now: Date): Promise<void> {
+export async function revokeAllTokens(
+  db: Database,
+  { user_id, email, token }: Caller,
+  now: Date,
+): Promise<void> {
   const tokens_from_ms = Math.max(now.getTime(), token.issued_at_ms) + 1;
   await db.orm
     .insert(users)

@@ -36,10 +36,13 @@ const lifetime_days: Record<TokenKind, number> = {
 };
 
 export async function createTokens(secret: Buffer, clock: () => Date): Promise<Tokens> {
-  const key = await subtle.importKey("raw", keyFor(secret, "tokens"), { name: "HMAC", hash: "SHA-256" }, false, [
-    "sign",
-    "verify",
-  ]);
+  const key = await subtle.importKey(
+    "raw",
+    keyFor(secret, "tokens"),
+    { name: "HMAC", hash: "SHA-256" },
+    false,
+    ["sign", "verify"],
+  );
   return {
     issue({ id, email }, kind, issued_at_ms) {
       const exp = Math.floor(issued_at_ms / 1000) + lifetime_days[kind] * 24 * 60 * 60;
@@ -48,7 +51,10 @@ export async function createTokens(secret: Buffer, clock: () => Date): Promise<T
     },
     async verify(token) {
       try {
-        const { payload } = await jwtVerify<Claims>(token, key, { algorithms: ["HS256"], currentDate: clock() });
+        const { payload } = await jwtVerify<Claims>(token, key, {
+          algorithms: ["HS256"],
+          currentDate: clock(),
+        });
         const { sub, jti, exp, email, kind, issued_at_ms } = payload;
         return { user_id: sub, email, token: { id: jti, kind, issued_at_ms, expires_at_ms: exp * 1000 } };
       } catch (error) {

@@ -1,8 +1,9 @@
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
 /** This file and the bundle in dist/server both lie two folders below the package's root. */
-const root = new URL("../../", import.meta.url);
+const root = join(fileURLToPath(import.meta.url), "../../..");
 
-export const migrationsDir = fileURLToPath(new URL("drizzle/migrations", root));
+export const migrationsDir = join(root, "drizzle/migrations");
 
-export const webBuildDir = fileURLToPath(new URL("dist/web", root));
+export const webBuildDir = join(root, "dist/web");

@@ -8,11 +8,16 @@ import { describeIssues } from "../http/errors";
 const wholeNumber = (max: number): z.ZodType<number, string> =>
   z
     .string()
-    .refine((digits) => /^\d+$/.test(digits) && Number(digits) <= max, `must be a whole number from 0 to ${max}`)
+    .refine(
+      (digits) => /^\d+$/.test(digits) && Number(digits) <= max,
+      `must be a whole number from 0 to ${max}`,
+    )
     .transform(Number);
 
 const settings = z.object({
-  HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()], "must be an IP address or a host name").default("127.0.0.1"),
+  HOST: z
+    .union([z.ipv4(), z.ipv6(), z.hostname()], "must be an IP address or a host name")
+    .default("127.0.0.1"),
   PORT: wholeNumber(65_535).default(3000),
   DATA_DIR: z.string().default("data"),
   DATABASE_URL: z

@@ -60,7 +60,10 @@ function databaseOver(send: Send, transaction: Database["transaction"]): Databas
     },
     async query(statement, values) {
       // A copy, because node-postgres writes the values into the object that it is given.
-      const { rows } = await send(typeof statement === "string" ? { text: statement } : { ...statement }, values);
+      const { rows } = await send(
+        typeof statement === "string" ? { text: statement } : { ...statement },
+        values,
+      );
       return rows;
     },
     transaction,
@@ -86,7 +89,8 @@ async function inTransaction<Result>(
   }
   // After a failed statement whose error was swallowed, PostgreSQL answers COMMIT with a quiet rollback.
   const { command } = await client.query("commit");
-  if (command !== "COMMIT") throw new Error("The transaction was rolled back, because a statement in it failed");
+  if (command !== "COMMIT")
+    throw new Error("The transaction was rolled back, because a statement in it failed");
   return result;
 }
 

@@ -12,6 +12,8 @@ export function openPostgres(database_url: string, log: Logger): Engine {
   });
   // Without listeners, a restart of PostgreSQL would end this process.
   pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", (err) => log.warn({ err }, "Lost a database connection")));
+  pool.on("connect", (client) =>
+    client.on("error", (err) => log.warn({ err }, "Lost a database connection")),
+  );
   return { pool, close: () => pool.end() };
 }

@@ -26,7 +26,10 @@ export const eventHandlers: Handlers<
       .where(inArray(events.id, event_ids))
       .orderBy(desc(events.starts_at), events.name, events.id);
     return {
-      events: found.map((event) => ({ ...event, memberships: own.filter(({ event_id }) => event_id === event.id) })),
+      events: found.map((event) => ({
+        ...event,
+        memberships: own.filter(({ event_id }) => event_id === event.id),
+      })),
     };
   },
 

@@ -38,10 +38,10 @@ export async function authorize(
   fields: object,
 ): Promise<CallerMembership[]> {
   const event_id = access === "user" ? null : checkInput(eventScope, fields).event_id;
-  const [{ revoked, memberships }] = await db.query<{ revoked: boolean; memberships: CallerMembership[] | null }>(
-    standing,
-    [user_id, event_id, token.id, token.issued_at_ms],
-  );
+  const [{ revoked, memberships }] = await db.query<{
+    revoked: boolean;
+    memberships: CallerMembership[] | null;
+  }>(standing, [user_id, event_id, token.id, token.issued_at_ms]);
   if (revoked) throw unauthorized("This sign-in was ended. Sign in again");
   if (access === "user") return [];
   if (!memberships) throw forbidden("You are not a member of this event");

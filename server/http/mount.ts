@@ -14,7 +14,9 @@ function serve(route: Route, handler: AnyHandler, services: Services): RequestHa
   return async (request, response) => {
     response.set("Cache-Control", "no-store");
     const caller =
-      route.access === "public" ? null : await identify(services.tokens, route.access, request.get("authorization"));
+      route.access === "public"
+        ? null
+        : await identify(services.tokens, route.access, request.get("authorization"));
     const fields = await readFields(request, response);
     const signedIn: SignedIn | null = caller && {
       caller,

@@ -12,7 +12,10 @@ export function webApp(web_dir: string): Router {
   router.use(
     express.static(web_dir, {
       setHeaders: (response, path) =>
-        response.set("Cache-Control", hashedName.test(path) ? "public, max-age=31536000, immutable" : "no-cache"),
+        response.set(
+          "Cache-Control",
+          hashedName.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+        ),
     }),
   );
   // A browser that opens a deep link gets the app, which routes by itself.

@@ -33,7 +33,11 @@ async function addMember(
   if (held) return { membership: held, added: false };
 
   const allowed = limits.invitations_per_user_per_day;
-  await spendQuotas(tx, [{ what: "invitations", subject: caller.user_id, allowed, window_minutes: 24 * 60 }], clock());
+  await spendQuotas(
+    tx,
+    [{ what: "invitations", subject: caller.user_id, allowed, window_minutes: 24 * 60 }],
+    clock(),
+  );
   const status = user_id === caller.user_id ? "active" : "invited";
   const member = { event_id, user_id, role, stall_id, invited_email, status } as const;
   const [{ id }] = await tx.orm
@@ -55,7 +59,9 @@ export const peopleHandlers: Handlers<"listMemberships" | "invite" | "removeMemb
       // The invitation holds without its mail, so the admin isn't kept waiting for the mail server.
       mailer
         .sendInvitation({ email, inviter_email: caller.email, event_name, role, stall_name })
-        .catch((err: unknown) => log.error({ err, membership_id: membership.id }, "An invitation could not be mailed"));
+        .catch((err: unknown) =>
+          log.error({ err, membership_id: membership.id }, "An invitation could not be mailed"),
+        );
     }
     return membership;
   },
@@ -63,13 +69,18 @@ export const peopleHandlers: Handlers<"listMemberships" | "invite" | "removeMemb
   removeMembership: ({ db, clock, input: { event_id, membership_id } }) =>
     db.transaction(async (tx) => {
       await lockPeople(tx, event_id);
-      const admins = (await membersOf(tx, event_id)).filter(({ role, status }) => role === "admin" && status === "active");
+      const admins = (await membersOf(tx, event_id)).filter(
+        ({ role, status }) => role === "admin" && status === "active",
+      );
       if (admins.length === 1 && admins[0].id === membership_id) {
         throw conflict("The last admin can't be removed. Another admin must sign in first", "last_admin");
       }
       const removed = await tx.orm
         .update(memberships)
-        .set({ status: "removed", removed_at: sql`coalesce(${memberships.removed_at}, ${clock().toISOString()})` })
+        .set({
+          status: "removed",
+          removed_at: sql`coalesce(${memberships.removed_at}, ${clock().toISOString()})`,
+        })
         .where(and(eq(memberships.id, membership_id), eq(memberships.event_id, event_id)))
         .returning();
       if (removed.length === 0) throw notFound("membership_id: this event has no such member");

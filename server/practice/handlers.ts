@@ -22,7 +22,9 @@ function withinReach(db: Database, user_id: string, id: string): SQL | undefined
   const runByUser = db.orm
     .select({ id: memberships.event_id })
     .from(memberships)
-    .where(and(eq(memberships.user_id, user_id), eq(memberships.role, "admin"), eq(memberships.status, "active")));
+    .where(
+      and(eq(memberships.user_id, user_id), eq(memberships.role, "admin"), eq(memberships.status, "active")),
+    );
   return or(eq(event_id, id), inArray(event_id, runByUser));
 }
 
@@ -39,7 +41,10 @@ export const practiceHandlers: Handlers<"listWristbands" | "saveWristband"> = {
 
   async saveWristband({ db, caller, input }) {
     await requirePractice(db, input.event_id);
-    const others = await db.orm.$count(practiceWristbands, and(eq(event_id, input.event_id), ne(uid, input.uid)));
+    const others = await db.orm.$count(
+      practiceWristbands,
+      and(eq(event_id, input.event_id), ne(uid, input.uid)),
+    );
     if (others >= limits.wristbands_per_event) {
       throw conflict(`A practice event holds at most ${limits.wristbands_per_event} wristbands`);
     }

@@ -20,7 +20,9 @@ describe("the database, whichever engine runs it", () => {
        from unnest($1::bigint[]) n`,
       [[2 ** 40, 1], "2027-07-02T12:00:00.5+02:00", JSON.stringify([{ qty: 2 }])],
     );
-    expect(rows).toEqual([{ total: 2 ** 40 + 1, count: 2, at: "2027-07-02T10:00:00.500Z", items: [{ qty: 2 }] }]);
+    expect(rows).toEqual([
+      { total: 2 ** 40 + 1, count: 2, at: "2027-07-02T10:00:00.500Z", items: [{ qty: 2 }] },
+    ]);
   });
 
   test("keeps answering the right query after errors, with many callers at once", async () => {
@@ -58,7 +60,10 @@ describe("the database, whichever engine runs it", () => {
   });
 
   test("refuses a write in a read-only transaction", async () => {
-    const write = server.db.transaction((tx) => tx.query("insert into notes values (4)"), "repeatable read, read only");
+    const write = server.db.transaction(
+      (tx) => tx.query("insert into notes values (4)"),
+      "repeatable read, read only",
+    );
     await expect(write).rejects.toThrow("read-only");
   });
 });

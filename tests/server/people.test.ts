@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
-import { addMember, newEmail, setUpFestival, signIn, startTestServer, type TestServer } from "../support/server";
+import {
+  addMember,
+  newEmail,
+  setUpFestival,
+  signIn,
+  startTestServer,
+  type TestServer,
+} from "../support/server";
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -40,7 +47,12 @@ describe("inviting", () => {
 
   test("an admin who takes a stall has both roles at once", async () => {
     const { admin, event, stall } = await setUpFestival(server);
-    const own = { event_id: event.id, invited_email: admin.user.email, role: "vendor", stall_id: stall.id } as const;
+    const own = {
+      event_id: event.id,
+      invited_email: admin.user.email,
+      role: "vendor",
+      stall_id: stall.id,
+    } as const;
     expect(await admin.call("invite", own)).toMatchObject({ status: "active" });
     const { events } = await admin.call("listEvents", {});
     expect(events[0].memberships.map(({ role }) => role)).toEqual(["admin", "vendor"]);
@@ -75,7 +87,12 @@ describe("removing", () => {
     await admin.call("removeMembership", removal);
     expect(await vendor.call("listEvents", {})).toEqual({ events: [] });
 
-    await admin.call("invite", { ...removal, invited_email: vendor.user.email, role: "vendor", stall_id: stall.id });
+    await admin.call("invite", {
+      ...removal,
+      invited_email: vendor.user.email,
+      role: "vendor",
+      stall_id: stall.id,
+    });
     expect(await ownMembership(vendor)).toMatchObject({ status: "active" });
     expect(await history()).toEqual([removed, { status: "active", removed_at: null }]);
   });
@@ -84,7 +101,10 @@ describe("removing", () => {
     const { admin, event } = await setUpFestival(server);
     await admin.call("invite", { event_id: event.id, invited_email: newEmail(), role: "admin" });
     const leaving = { event_id: event.id, membership_id: (await ownMembership(admin)).id };
-    await expect(admin.call("removeMembership", leaving)).rejects.toMatchObject({ status: 409, code: "last_admin" });
+    await expect(admin.call("removeMembership", leaving)).rejects.toMatchObject({
+      status: 409,
+      code: "last_admin",
+    });
   });
 
   test("of six admins who all leave at once, one stays", async () => {
@@ -92,7 +112,9 @@ describe("removing", () => {
     const admins = [{ ...admin, membership: await ownMembership(admin) }];
     while (admins.length < 6) admins.push(await addMember(server, admin, event));
     const replies = await Promise.all(
-      admins.map(({ send, membership }) => send("removeMembership", { event_id: event.id, membership_id: membership.id })),
+      admins.map(({ send, membership }) =>
+        send("removeMembership", { event_id: event.id, membership_id: membership.id }),
+      ),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 409]);
   });

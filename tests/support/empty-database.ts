@@ -15,7 +15,10 @@ const cacheDir = join(migrationsDir, "../../node_modules/.cache/tapline");
 
 /** Loading a migrated database takes a fraction of the time that making one does. */
 export async function migratedSnapshot(): Promise<Blob> {
-  const madeFrom = [dependencies["@electric-sql/pglite"], readMigrationFiles({ migrationsFolder: migrationsDir })];
+  const madeFrom = [
+    dependencies["@electric-sql/pglite"],
+    readMigrationFiles({ migrationsFolder: migrationsDir }),
+  ];
   const file = join(cacheDir, `${createHash("sha256").update(JSON.stringify(madeFrom)).digest("hex")}.tar`);
   if (!existsSync(file)) {
     const store = await openStore({ kind: "memory" }, pino());

@@ -6,7 +6,11 @@ export interface Caller {
   /** Checks the reply against the route's schema. Rejects with `Refused`. */
   call: Api;
   /** Sends any fields at all, and gives the bare response. */
-  send(name: RouteName, fields?: Record<string, unknown>, headers?: Record<string, string>): Promise<Response>;
+  send(
+    name: RouteName,
+    fields?: Record<string, unknown>,
+    headers?: Record<string, string>,
+  ): Promise<Response>;
 }
 
 export function callerAt(url: string, token?: string): Caller {
@@ -22,7 +26,11 @@ export function callerAt(url: string, token?: string): Caller {
     const query = inQuery ? `?${new URLSearchParams(given as [string, string][])}` : "";
     return fetch(url + filled + query, {
       method: method.toUpperCase(),
-      headers: { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }), ...headers },
+      headers: {
+        "content-type": "application/json",
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
       body: inQuery ? undefined : JSON.stringify(rest),
     });
   };

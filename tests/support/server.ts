@@ -87,10 +87,20 @@ export function createEvent(admin: Caller, details: Partial<NewEvent> = {}): Pro
 }
 
 /** Invites someone and signs them in: a vendor of the stall, or with no stall an admin. */
-export async function addMember(server: Reachable, admin: Caller, event: Event, stall?: Stall): Promise<Member> {
+export async function addMember(
+  server: Reachable,
+  admin: Caller,
+  event: Event,
+  stall?: Stall,
+): Promise<Member> {
   const role = stall ? "vendor" : "admin";
   const invited_email = newEmail(role);
-  const membership = await admin.call("invite", { event_id: event.id, invited_email, role, stall_id: stall?.id });
+  const membership = await admin.call("invite", {
+    event_id: event.id,
+    invited_email,
+    role,
+    stall_id: stall?.id,
+  });
   return { ...(await signIn(server, invited_email)), membership };
 }
 
