@@ -38,7 +38,7 @@ export interface Session {
   setServer(address: string): Promise<void>;
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
-  /** Works offline. The outbox and the upload-only token stay. */
+  /** The outbox and the upload-only token stay. Works offline, except `everywhere`, which revokes that token too. */
   signOut(options?: { everywhere: boolean }): Promise<void>;
   refreshEvents(): Promise<void>;
   /** Pulls first. Offline it succeeds only if this phone already has the event's key. */

@@ -15,3 +15,12 @@ export class Unreachable extends Error {
     super(why === "not_our_server" ? "Something other than the Tapline server answered" : "Needs connection");
   }
 }
+
+export function isRefusal(failure: unknown, ...statuses: number[]): failure is Refused {
+  return failure instanceof Refused && statuses.includes(failure.status);
+}
+
+/** The server is overloaded or at fault, so the same request may succeed later. */
+export function isBusy(failure: unknown): boolean {
+  return failure instanceof Refused && (failure.status === 429 || failure.status >= 500);
+}

@@ -1,0 +1,66 @@
+import type { PushRequest } from "@/shared/schemas/sync";
+
+import type { Client, Destination } from "../api/client";
+import { isRefusal } from "../api/errors";
+import type { Queued } from "../outbox/chunk";
+import type { Stream } from "../outbox/streams";
+import type { Uploads } from "../outbox/uploads";
+import type { Clock } from "../ports";
+import { BatchSize, listsOf, refusalsIn } from "./batch";
+
+/** `restored`: the server had lost some of the stream. `restored_past_trim`: so has the phone. */
+export type Sent = "answered" | "restored" | "restored_past_trim";
+
+export type TillReport = (stream: Stream, batch: readonly Queued[]) => PushRequest["till"];
+
+/** Sends one batch of a stream, and books the answer. With nothing pending the batch is an empty heartbeat. */
+export class StreamSender {
+  private readonly size = new BatchSize();
+
+  constructor(
+    private readonly client: Client,
+    private readonly uploads: Uploads,
+    private readonly clock: Clock,
+    private readonly device_id: string,
+    private readonly tillReport: TillReport,
+  ) {}
+
+  /** Throws when the batch is still pending and trying again at once wouldn't help. */
+  async send(stream: Stream, destination: Destination): Promise<Sent> {
+    const batch = this.size.take(stream.pending);
+    const { event_id, acknowledged: after } = stream;
+    const began_ms = this.clock.now_ms();
+    try {
+      const { results, held_through } = await this.client(destination, "push", {
+        event_id,
+        device_id: this.device_id,
+        ...listsOf(batch),
+        stream: { after, through: batch.at(-1)?.position ?? after },
+        till: this.tillReport(stream, batch),
+      });
+      const refusals = refusalsIn(results, batch);
+      this.size.answered(batch.length, this.clock.now_ms() - began_ms);
+      if (held_through < after) return await this.rewind(stream, held_through);
+      if (batch.length > 0) await this.uploads.acknowledge(stream, batch, refusals);
+    } catch (failure) {
+      await this.recover(batch, failure);
+    }
+    return "answered";
+  }
+
+  private async rewind(stream: Stream, held_through: number): Promise<Sent> {
+    const sent = held_through < stream.trimmed_through ? "restored_past_trim" : "restored";
+    await this.uploads.rewind(stream, held_through);
+    return sent;
+  }
+
+  private async recover(batch: readonly Queued[], failure: unknown): Promise<void> {
+    const too_large = isRefusal(failure, 413);
+    if (isRefusal(failure, 403, 409) || (too_large && batch.length === 1)) {
+      return this.uploads.fail(batch, failure.message);
+    }
+    // A smaller batch is no cure for a lapsed sign-in, and makes more requests of a server that wants fewer.
+    if (!isRefusal(failure, 401, 429)) this.size.failed(batch.length, failure);
+    if (!too_large || batch.length === 0) throw failure;
+  }
+}
