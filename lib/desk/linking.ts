@@ -1,6 +1,6 @@
 import type { CardAccount } from "@/shared/schemas/cards";
 
-import { Refused } from "../api/errors";
+import { isRefusal } from "../api/errors";
 import { Declined } from "../card/declined";
 import type { Core } from "../core-types";
 import { inspectTag, type Inspection } from "../link/inspect";
@@ -34,7 +34,7 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
     try {
       return await core.api("getCard", { event_id: cards.key().event_id, uid });
     } catch (failure) {
-      if (failure instanceof Refused && failure.status === 404) return null;
+      if (isRefusal(failure, 404)) return null;
       throw failure;
     }
   }

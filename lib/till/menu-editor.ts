@@ -17,7 +17,7 @@ export interface MenuEditor {
 }
 
 /** Room between positions lets most moves edit one item, which leaves other phones' edits to the rest alone. */
-const position_step = 1024;
+export const position_step = 1024;
 
 export function createMenuEditor(core: Core): MenuEditor {
   const menu = (): readonly MenuItem[] => core.replica.state.getState().menu;
