@@ -66,7 +66,7 @@ export function createTagCheck(deps: { reader: TagReader; clock: Clock; random: 
 
   async function begin(first: Partial<TagCheckState>): Promise<void> {
     // A check that was given up may still be finishing its last command.
-    if (isOver()) await running;
+    if (isOver() && running) await running;
     if (isOver()) {
       stages = createStages(state, clock, random);
       setState({ ...idleTagCheck, ...first });
