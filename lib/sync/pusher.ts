@@ -100,16 +100,16 @@ export class Pusher {
     );
   }
 
+  /** The server adds up a phone's streams. The one in use speaks for those that couldn't go before it. */
   private tillReport(stream: Stream, batch: readonly Queued[]): PushRequest["till"] {
+    const { uploads, store } = this.parts;
     const in_use = stream === this.currentStream();
-    if (!in_use && batch.length === 0) return undefined;
-    const pending = this.parts.uploads.streams
-      .all()
-      .reduce((sum, each) => sum + (each.event_id === stream.event_id ? each.pending_transactions : 0), 0);
-    const body = batch.at(-1)?.entry.body;
-    const recorded_stall_id = body && "stall_id" in body ? body.stall_id : null;
+    const counted = in_use
+      ? uploads.streams.all().filter(({ event_id }) => event_id === stream.event_id)
+      : [stream];
+    const pending = counted.reduce((sum, each) => sum + each.pending_transactions, 0);
     return {
-      stall_id: in_use ? this.parts.store.state.getState().workplace?.stall?.id : recorded_stall_id,
+      stall_id: in_use ? store.state.getState().workplace?.stall?.id : null,
       pending_count: pending - batch.filter(({ entry }) => entry.list === "transactions").length,
     };
   }
