@@ -12,7 +12,15 @@ export default defineConfig({
         extends: true,
         test: { name: "node", include: ["tests/**/*.test.ts"], exclude: ["tests/{e2e,native,package}/**"] },
       },
-      { extends: true, test: { name: "e2e", include: ["tests/e2e/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "e2e",
+          include: ["tests/e2e/**/*.test.ts"],
+          globalSetup: "tests/e2e/support/build.ts",
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
       { extends: true, test: { name: "package", include: ["tests/package/**/*.test.ts"] } },
     ],
   },

@@ -99,7 +99,7 @@ function usePress(props: PressProps & Required<Pick<PressProps, "variant">>): Pr
       "aria-label": props.needsConnection ? `${props.label}, Needs connection` : props.label,
       "aria-busy": busy,
       disabled: off || busy,
-      onPress: action.run,
+      onPress: () => action.run(),
     },
     look: off ? switchedOff : variants[props.variant],
     busy,

@@ -53,7 +53,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   return (
     <View className={cn(cardClass, "flex-row items-center", props.className)}>
       {onPress ? (
-        <Touchable onPress={run} aria-busy={busy} className={bodyClass}>
+        <Touchable onPress={() => run()} aria-busy={busy} className={bodyClass}>
           {body}
         </Touchable>
       ) : (

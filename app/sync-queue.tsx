@@ -1,0 +1,1 @@
+export { SyncQueue as default } from "@/components/sync-queue/sync-queue";

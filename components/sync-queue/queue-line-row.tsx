@@ -1,0 +1,52 @@
+import { format } from "date-fns";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { usePhone } from "@/hooks/use-phone";
+import { formatMoney } from "@/shared/money";
+
+import { Badge } from "../ui/badge";
+import { ListRow } from "../ui/list-row";
+import { Text } from "../ui/text";
+import { describeEntry, type QueueLine } from "./queue-lines";
+
+export function QueueLineRow({ line }: { line: QueueLine }): ReactNode {
+  const events = useStore(usePhone().session.state, (session) => session.events);
+
+  if (line.stage === "damaged") {
+    return (
+      <ListRow
+        icon="file-alert-outline"
+        tone="warning"
+        title="Damaged entry"
+        subtitle="It can't be read, so it can't be sent. Show this to your organiser."
+      >
+        <Text selectable variant="caption">
+          {line.text}
+        </Text>
+      </ListRow>
+    );
+  }
+
+  const { icon, title, about, at, amount_minor } = describeEntry(line.entry);
+  // An entry made by another user of this phone may be for an event that this one can't see.
+  const event = events?.find(({ id }) => id === line.entry.event_id);
+  return (
+    <ListRow
+      icon={icon}
+      tone={line.stage === "failed" ? "error" : "info"}
+      title={title}
+      subtitle={[format(at, "d MMM HH:mm"), about].filter(Boolean).join(" · ")}
+      value={event && amount_minor !== undefined ? formatMoney(amount_minor, event.currency) : undefined}
+    >
+      {line.stage === "failed" && (
+        <>
+          <Badge tone="error" icon="alert-circle" label="Failed" />
+          <Text tone="error" className="text-sm">
+            {line.reason}
+          </Text>
+        </>
+      )}
+    </ListRow>
+  );
+}
