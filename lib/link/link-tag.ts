@@ -92,12 +92,17 @@ async function makeAccessPlain(tag: Tag, chip: Chip, survey: Survey): Promise<vo
   await writeVerified(tag, chip.config_page + 1, Uint8Array.of(0, ...survey.cfg1.subarray(1)));
 }
 
-/** The older slot goes first: left alone, it would bring back money that has been spent. */
+/**
+ * The older slot goes first: left alone, it would bring back money that has been spent. Only the version byte
+ * is cleared, so that a tear leaves the slot either whole or void, never damaged but still claiming money.
+ */
 async function voidSlots(tag: Tag, survey: Survey): Promise<void> {
   const newest = currentSlot(claimedSlots(survey.card));
   if (!newest) return;
-  for (const index of [1 - newest.index, newest.index])
-    await writeVerified(tag, slotPages[index], new Uint8Array(page_bytes));
+  for (const page of [slotPages[1 - newest.index], slotPages[newest.index]]) {
+    const start = (page - headerPage) * page_bytes;
+    await writeVerified(tag, page, Uint8Array.of(0, ...survey.card.subarray(start + 1, start + page_bytes)));
+  }
 }
 
 /** The page with the version goes last, so that what the tag held before never reads as a balance. */

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { limits } from "@/shared/limits";
 import { type Wristband, wristband } from "@/shared/schemas/practice";
 
 import type { Api } from "../api/api";
@@ -167,9 +168,12 @@ export function createTray({ ports, api }: { ports: Ports; api: Api }): Tray {
       await briefly(refresh());
     },
     async add(label: string): Promise<string> {
+      const event_id = openEventId();
+      if (cache.all().filter((band) => band.event_id === event_id).length >= limits.wristbands_per_event)
+        throw new Error(`The tray is full: it holds ${limits.wristbands_per_event} wristbands`);
       const uid = `04${ports.random.uuid().slice(-12)}`.toUpperCase();
       const image = EmulatedTag.blank({ uid, random }).save();
-      await cache.change({ uid, event_id: openEventId(), label: wristband.shape.label.parse(label), image });
+      await cache.change({ uid, event_id, label: wristband.shape.label.parse(label), image });
       show();
       await briefly(upload());
       return uid;
