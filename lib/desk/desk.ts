@@ -4,6 +4,7 @@ import type { Cards } from "../card/cards";
 import { Declined } from "../card/declined";
 import type { OpenCard } from "../card/open-card";
 import type { Core } from "../core-types";
+import { finishLink } from "../link/finish-link";
 import type { Work } from "../tap/listen";
 import { untouched, type TapResult } from "../tap/tap-state";
 import type { Tapper } from "../tap/tapper";
@@ -58,7 +59,7 @@ export function createDesk(core: Core, cards: Cards, tapper: Tapper): Desk {
     topUp: (wanted, card_uid) =>
       tapper.start(
         { kind: "topup", amount_minor: wanted.amount_minor },
-        whileOpen(onCard(card_uid, (card) => topUp(parts, card, wanted))),
+        whileOpen(onCard(card_uid, (card) => finishLink(card).then(() => topUp(parts, card, wanted)))),
       ),
     reverse: (topup) =>
       tapper.start(

@@ -4,7 +4,8 @@ import { isRefusal } from "../api/errors";
 import { Declined } from "../card/declined";
 import type { Core } from "../core-types";
 import { inspectTag, type Inspection } from "../link/inspect";
-import { linkTag } from "../link/link-tag";
+import { linkTag, releaseTag } from "../link/link-tag";
+import { tagCheckKey } from "../tag-check/trial-card";
 import type { Tag } from "../tags/reader";
 import type { Work } from "../tap/listen";
 import type { TapResult } from "../tap/tap-state";
@@ -43,6 +44,11 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
   async function inspect(tag: Tag): Promise<Linkable> {
     const found = await inspectTag(tag, cards.key());
     if (found.kind === "refused") throw new Declined(refusalWords[found.reason], found.message);
+    if (found.kind === "other_event" && found.event_id === tagCheckKey.event_id) {
+      // A tag from an abandoned tag check holds only play money.
+      await releaseTag(tag, found.chip, tagCheckKey);
+      return { kind: "unlinked", chip: found.chip };
+    }
     if (found.kind === "linked" && (await cards.open(tag)).base.seq > 0) {
       throw alreadyLinked((await accountOf(tag.uid))?.holder_label ?? "a guest");
     }

@@ -1,7 +1,7 @@
 import { createHmac } from "node:crypto";
 
 import { bytesToHex, concatBytes } from "@noble/hashes/utils.js";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 import {

@@ -1,10 +1,14 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { describe, expect, it } from "vitest";
 
+import { Declined } from "@/lib/card/declined";
+import { openCard } from "@/lib/card/open-card";
 import { models } from "@/lib/emulator/models";
 import { present } from "@/lib/emulator/present";
+import { finishLink } from "@/lib/link/finish-link";
 import { inspectTag } from "@/lib/link/inspect";
 import { linkTag, releaseTag } from "@/lib/link/link-tag";
+import { createMemoryJournal } from "@/lib/tag-check/memory-journal";
 import { TagFailure, writePage } from "@/lib/tags/commands";
 
 import {
@@ -85,6 +89,15 @@ describe.each(everyChip)("a $model with AUTH0 applying $auth0", (options) => {
     for await (const { torn, where } of interruptions(tagWith(pages, options), link)) {
       expect((await inspect(torn, autumnFair)).claimed_minor ?? 0, where).toBe(0);
       expect((await link(present(torn))).kind, where).toMatch(/^(un)?linked$/);
+      await expectFreshCard(torn, model, where);
+    }
+  });
+
+  it("is protected before its first top-up, wherever its link stopped", async () => {
+    for await (const { torn, where } of interruptions(blankTag(options), link)) {
+      const card = await openCard(present(torn), summerFest, createMemoryJournal()).catch((error) => error);
+      if (card instanceof Declined) continue;
+      await finishLink(card);
       await expectFreshCard(torn, model, where);
     }
   });
