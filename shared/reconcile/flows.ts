@@ -1,3 +1,4 @@
+import { isUndo } from "../shift-totals";
 import type { Entry } from "./chain";
 
 type Movement = Pick<
@@ -14,10 +15,6 @@ export const noFlows = {
   paid_out_minor: 0,
 };
 export type Flows = typeof noFlows;
-
-export function isUndo(record: Pick<Entry, "type" | "amount_minor" | "reverses_id">): boolean {
-  return record.type === "adjustment" && record.reverses_id !== null && record.amount_minor > 0;
-}
 
 export function flowsOf(record: Movement): Flows {
   // A proven write moves money between the card and what its guest is owed, and nowhere else.

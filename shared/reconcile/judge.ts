@@ -1,6 +1,6 @@
 import type { ConflictReason } from "../schemas/transactions";
+import { isUndo } from "../shift-totals";
 import { chainOf, debtOf, type Chain, type Entry, type Sighting } from "./chain";
-import { isUndo } from "./flows";
 
 export type Verdict = "approved" | "unproven" | ConflictReason;
 

@@ -1,0 +1,83 @@
+import { reconcile, reconcileFromScratch } from "@/shared/reconcile/reconcile";
+import { isUndo } from "@/shared/shift-totals";
+
+import type { Database } from "../db/database";
+import { type Account, lockAccounts } from "./accounts";
+import { readSurroundings, readWholeChain } from "./chains";
+import { groupBy } from "./group-by";
+import { duplicate, idTaken, type Outcome, type Refusal, refused, stored } from "./outcomes";
+import { post, type Restatement } from "./posting";
+import { type ChainRow, type LedgerRow, sameContent } from "./rows";
+
+function keyOf(id: string, unconfirmed: boolean): string {
+  return unconfirmed ? `${id} unconfirmed` : id;
+}
+
+/** An undo whose sale has yet to arrive is let in, and is judged against its chain instead. */
+function undoFault(undo: LedgerRow, known: Map<string, LedgerRow>): Refusal | null {
+  const sale = isUndo(undo) ? known.get(undo.reverses_id!) : undefined;
+  if (!sale) return null;
+  const matches =
+    sale.type === "payment" &&
+    sale.status !== "declined" &&
+    sale.card_uid === undo.card_uid &&
+    sale.stall_id === undo.stall_id &&
+    sale.amount_minor === -undo.amount_minor &&
+    sale.card_seq === undo.card_seq! - 1;
+  return matches ? null : refused(403, "reverses_id: an undo must give back exactly the sale just before it");
+}
+
+async function restate(
+  tx: Database,
+  before: Account,
+  nearby: ChainRow[],
+  arriving: LedgerRow[],
+): Promise<Restatement> {
+  let stored = nearby;
+  let reconciled = reconcile(before.tally, nearby, arriving, before.standing.spans);
+  if (reconciled.needs_whole_chain) {
+    stored = await readWholeChain(tx, before);
+    reconciled = reconcileFromScratch([...stored, ...arriving], before.standing.spans);
+  }
+  return { before, after: { ...before, tally: reconciled.tally }, stored, verdicts: reconciled.verdicts };
+}
+
+/** Stores the uploads that are new and reconciles their cards. `tx` must come from `inPosting`. */
+export async function bookRecords(
+  tx: Database,
+  event_id: string,
+  uploads: LedgerRow[],
+  now: Date,
+): Promise<Outcome[]> {
+  if (uploads.length === 0) return [];
+  const uids = new Set(uploads.map(({ card_uid }) => card_uid));
+  await lockAccounts(
+    tx,
+    [...uids].map((uid) => ({ event_id, uid })),
+  );
+  const { accounts, nearby, named } = await readSurroundings(tx, event_id, uploads);
+
+  const known = new Map(named.map((row) => [keyOf(row.id, row.unconfirmed), row]));
+  const added: LedgerRow[] = [];
+  const outcomes = uploads.map((upload): Outcome => {
+    const key = keyOf(upload.id, upload.unconfirmed);
+    const earlier = known.get(key);
+    if (earlier) return sameContent(upload, earlier) ? duplicate : idTaken;
+    const fault = undoFault(upload, known);
+    if (fault) return fault;
+    known.set(key, upload);
+    added.push(upload);
+    return stored;
+  });
+  if (added.length === 0) return outcomes;
+
+  const writes = added.filter(({ status }) => status !== "declined");
+  const byCard = groupBy(writes, ({ card_uid }) => card_uid);
+  const restatements: Restatement[] = [];
+  for (const account of accounts) {
+    const arriving = byCard.get(account.uid);
+    if (arriving) restatements.push(await restate(tx, account, nearby.get(account.uid)!, arriving));
+  }
+  await post(tx, event_id, added, restatements, now);
+  return outcomes;
+}

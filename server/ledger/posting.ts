@@ -1,0 +1,86 @@
+import { blockReasonOf } from "@/shared/reconcile/position";
+import type { Reconciled } from "@/shared/reconcile/reconcile";
+
+import type { Database } from "../db/database";
+import { nextChange } from "../sync/changes";
+import { type Account, accountUpdate } from "./accounts";
+import { postingSql } from "./posting-sql";
+import { type ChainRow, judgedAs, type LedgerRow } from "./rows";
+import { TotalsChange } from "./totals";
+
+/** A locked account, and what reconciliation has made of it. */
+export interface Restatement {
+  before: Account;
+  after: Account;
+  /** The stored rows that were judged. */
+  stored: ChainRow[];
+  verdicts: Reconciled["verdicts"];
+}
+
+/** The only writer of records, accounts and totals, so that the three can't drift apart. */
+export async function post(
+  tx: Database,
+  event_id: string,
+  added: LedgerRow[],
+  restatements: Restatement[],
+  now: Date,
+): Promise<void> {
+  const totals = new TotalsChange();
+  const rejudged: ChainRow[] = [];
+  const verdicts: Reconciled["verdicts"] = new Map(restatements.flatMap((card) => [...card.verdicts]));
+
+  function rejudge<Row extends ChainRow>(row: Row): Row {
+    const verdict = verdicts.get(row);
+    return verdict ? { ...row, ...judgedAs(verdict) } : row;
+  }
+
+  const rows = added.map(rejudge);
+  for (const row of rows) {
+    totals.countRecord(row);
+    totals.countStatus(row, 1);
+  }
+  for (const { before, after, stored } of restatements) {
+    totals.countCard(before, after);
+    for (const was of stored) {
+      const row = rejudge(was);
+      if (row.status === was.status && row.conflict_reason === was.conflict_reason) continue;
+      rejudged.push(row);
+      totals.countStatus(was, -1);
+      totals.countStatus(row, 1);
+    }
+  }
+
+  const blockListMoves = restatements.some(
+    ({ before, after }) => blockReasonOf(before) !== blockReasonOf(after),
+  );
+  await tx.query(postingSql, [
+    event_id,
+    now.toISOString(),
+    JSON.stringify(rows),
+    JSON.stringify(rejudged),
+    JSON.stringify(restatements.map(({ before, after }) => accountUpdate(before, after))),
+    blockListMoves ? await nextChange(tx, event_id) : null,
+    ...totals.rows().map((list) => JSON.stringify(list)),
+  ]);
+}
+
+const uniqueViolation = "23505";
+const deadlock = "40P01";
+
+/**
+ * Locks are by card, so two requests that give one id to different cards can collide at the insert. The loser
+ * starts again, and then finds the id taken.
+ */
+export async function inPosting<Result>(
+  db: Database,
+  work: (tx: Database) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await db.transaction(work);
+    } catch (error) {
+      const { code } = error as { code?: string };
+      if (attempt === 3 || (code !== uniqueViolation && code !== deadlock)) throw error;
+    }
+  }
+}

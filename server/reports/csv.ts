@@ -1,0 +1,65 @@
+import { setImmediate } from "node:timers/promises";
+
+import { type Options, stringify } from "csv-stringify/sync";
+
+import { flowsOf, noFlows } from "@/shared/reconcile/flows";
+import type { Transaction, TransactionFilters } from "@/shared/schemas/transactions";
+
+import type { Database } from "../db/database";
+import { getEvent } from "../events/events";
+import { readLog } from "./log";
+
+/** Each page is a query of its own, so the embedded database serves uploads in between. */
+const rows_per_page = 1000;
+
+// prettier-ignore
+const columns = [
+  "created_at_device", "type", "status", "currency", "amount_minor", "sales_minor", "topups_minor", "paid_in_minor",
+  "paid_out_minor", "settles_minor", "balance_before", "balance_after", "card_uid", "holder_label", "card_seq",
+  "stall_name", "items", "method", "actor_email", "conflict_reason", "decline_reason", "proven", "after_removal",
+  "id", "reverses_id", "stall_id", "shift_id", "device_id", "actor_user_id", "synced_at",
+];
+
+const format: Options = {
+  columns,
+  record_delimiter: "windows",
+  quoted_match: /[\r\n;\t]/,
+  escape_formulas: true,
+  cast: {
+    // A minus sign would be taken for the start of a formula.
+    number: (number) => ({ value: String(number), escape_formulas: false }),
+    boolean: String,
+  },
+};
+
+/** A spreadsheet would read 04123456 or 041234E5 as a number, and lose it. */
+function uidAsText(uid: string): string {
+  return /^\d+(E\d+)?$/.test(uid) ? uid.replace(/..(?=.)/g, "$&:") : uid;
+}
+
+function lineOf(row: Transaction, currency: string): object {
+  return {
+    ...row,
+    ...(row.status === "declined" ? noFlows : flowsOf({ ...row, unconfirmed: row.proven })),
+    currency,
+    card_uid: uidAsText(row.card_uid),
+    items: row.items.map(({ qty, name }) => `${qty} × ${name}`).join(", "),
+  };
+}
+
+/** `sales_minor` and `topups_minor` add up to the dashboard's, `paid_in_minor` and `paid_out_minor` to the books'. */
+export async function* logAsCsv(db: Database, filters: TransactionFilters): AsyncGenerator<string> {
+  const { currency } = await getEvent(db, filters.event_id);
+  yield stringify([], { ...format, bom: true, header: true });
+  let cursor: string | undefined;
+  do {
+    const { transactions, next_cursor } = await readLog(db, filters, rows_per_page, cursor);
+    yield stringify(
+      transactions.map((row) => lineOf(row, currency)),
+      format,
+    );
+    cursor = next_cursor ?? undefined;
+    // The embedded database answers without a turn of the event loop, which waiting requests need.
+    await setImmediate();
+  } while (cursor);
+}

@@ -1,0 +1,48 @@
+import { eq } from "drizzle-orm";
+
+import { events } from "@/drizzle/schema/events";
+import type { BlockReason } from "@/shared/schemas/cards";
+import type { PullReply } from "@/shared/schemas/sync";
+
+import { prepared } from "../db/database";
+import { stallsOf } from "../events/stalls";
+import type { Context } from "../http/handler";
+import { activeMembershipsOf } from "../people/memberships";
+import { menuChanges } from "../stall-work/menu";
+import { progressOf } from "./changes";
+
+const blockChanges = prepared(`
+  select uid as card_uid, blocked_at, block_reason as reason from card_accounts
+  where event_id = $1 and change_number > $2`);
+
+interface BlockChange {
+  card_uid: string;
+  blocked_at: string;
+  reason: BlockReason | null;
+}
+
+export async function pull({
+  db,
+  clock,
+  caller,
+  input: { event_id, since },
+}: Context<"pull">): Promise<PullReply> {
+  // The cursor is read first: a change that commits after it may be sent twice, but none is skipped.
+  const { cursor, since_number } = await progressOf(db, event_id, since);
+  const full = since_number === null;
+  const unchanged = cursor === since;
+  const changes = unchanged ? [] : await db.query<BlockChange>(blockChanges, [event_id, since_number ?? 0]);
+  const [{ card_key, ...event }] = await db.orm.select().from(events).where(eq(events.id, event_id));
+  return {
+    cursor,
+    full,
+    event,
+    card_key,
+    memberships: await activeMembershipsOf(db, caller.user_id, event_id),
+    stalls: await stallsOf(db, event_id),
+    blocks: changes.flatMap(({ reason, ...entry }) => (reason ? { ...entry, reason } : [])),
+    unblocks: full ? [] : changes.filter(({ reason }) => !reason).map(({ card_uid }) => card_uid),
+    menu_items: unchanged ? [] : await menuChanges(db, event_id, since_number ?? 0),
+    server_time: clock().toISOString(),
+  };
+}

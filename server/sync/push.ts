@@ -1,0 +1,60 @@
+import { limits } from "@/shared/limits";
+import { deskAction } from "@/shared/schemas/cards";
+import { menuItem, shift } from "@/shared/schemas/stall-work";
+import { pushListOrder, type PushReply } from "@/shared/schemas/sync";
+import { cardWrite, phoneRecord } from "@/shared/schemas/transactions";
+
+import { receiptFault, replayReceipts } from "../cards/receipts";
+import type { Database } from "../db/database";
+import { badRequest } from "../http/errors";
+import type { Context } from "../http/handler";
+import { bookRecords } from "../ledger/book-records";
+import { inPosting } from "../ledger/posting";
+import { recordFault } from "../ledger/record-rules";
+import { recordRow, unconfirmedRow } from "../ledger/rows";
+import { menuEditFault, storeMenuEdits } from "../stall-work/menu";
+import { shiftFault, storeShifts } from "../stall-work/shifts";
+import { screen } from "./screening";
+import { reportTill } from "./tills";
+
+/** Each list commits by itself and can be sent again. The stream moves on with the last, once all are stored. */
+export async function push(context: Context<"push">): Promise<PushReply> {
+  const { db, clock, secret, caller, memberships, input } = context;
+  const { event_id } = input;
+  const record_count = pushListOrder.reduce((count, list) => count + input[list].length, 0);
+  if (record_count > limits.records_per_push) {
+    throw badRequest(
+      `A push takes up to ${limits.records_per_push} records, and this one has ${record_count}`,
+    );
+  }
+
+  const uploader = { event_id, user_id: caller.user_id, memberships };
+  const actions = screen(input.actions, deskAction, (receipt) => receiptFault(receipt, event_id, secret));
+  const shifts = screen(input.shifts, shift, (one) => shiftFault(one, uploader));
+  const menu = screen(input.menu_items, menuItem, (edit) => menuEditFault(edit, uploader));
+  const records = screen(input.transactions, phoneRecord, (record) => recordFault(record, uploader));
+  const unconfirmed = screen(input.unconfirmed, cardWrite, (write) => recordFault(write, uploader));
+
+  const results = [
+    ...actions.results(await replayReceipts(db, actions.passed, clock())),
+    ...shifts.results(await storeShifts(db, event_id, shifts.passed)),
+    ...menu.results(await storeMenuEdits(db, event_id, menu.passed)),
+  ];
+
+  const rows = [...records.passed.map(recordRow), ...unconfirmed.passed.map(unconfirmedRow)];
+  async function book(tx: Database): Promise<Omit<PushReply, "server_time">> {
+    const outcomes = await bookRecords(tx, event_id, rows, clock());
+    const sale = rows.find(({ type }, index) => type === "payment" && outcomes[index].outcome === "stored");
+    return {
+      results: [
+        ...results,
+        ...records.results(outcomes),
+        ...unconfirmed.results(outcomes.slice(records.passed.length)),
+      ],
+      held_through: await reportTill(tx, input, caller.user_id, sale, clock()),
+    };
+  }
+  // A heartbeat is one statement, and needs no transaction around it.
+  const reply = await (rows.length > 0 ? inPosting(db, book) : book(db));
+  return { ...reply, server_time: clock().toISOString() };
+}
