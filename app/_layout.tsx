@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PhoneGate } from "@/components/shell/phone-gate";
 import { RootStack } from "@/components/shell/root-stack";
 import { Standstill } from "@/components/shell/standstill";
+import { TapScreen } from "@/components/tap/tap-screen";
 import { errorMessage } from "@/components/ui/error-message";
 import { ThemeProvider } from "@/components/ui/theme-provider";
 
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactNode {
       <ThemeProvider>
         <PhoneGate>
           <RootStack />
+          <TapScreen />
         </PhoneGate>
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -23,3 +23,13 @@ export const softClass: Record<Tone, string> = {
   error: "bg-error-soft",
   info: "bg-info-soft",
 };
+
+/** A ground for `on-fill` text. */
+export const fillClass: Record<Tone, string> = {
+  muted: "bg-muted",
+  primary: "bg-primary",
+  success: "bg-success",
+  warning: "bg-warning",
+  error: "bg-error",
+  info: "bg-info",
+};
