@@ -4,7 +4,7 @@ import { chunk_length, type ChunkLog } from "./chunk-log";
 import type { Entry } from "./entries";
 import type { Streams } from "./streams";
 
-/** Trimmed chunks go on remembering their cards, which covers about the last 20,000 trimmed records. */
+/** Trimmed chunks go on remembering their cards, which covers about 19,000 sales of two lines. */
 const trimmed_chunks_kept = 500;
 
 /** Lets go of acknowledged entries, oldest first. Each step is one write that shrinks a chunk. */

@@ -24,6 +24,8 @@ export interface SessionStore {
 
 type Stored = SessionState & { known_users: [string, KnownUser][] };
 
+const known_users_max = 500;
+
 export const signedOut = { user: null, events: null, workplace: null } as const;
 
 export async function openSessionStore(
@@ -45,7 +47,7 @@ export async function openSessionStore(
         ([field, value]) => !equal(value, before[field as keyof SessionState]),
       );
       if (changed.length > 0) state.setState(Object.fromEntries(changed));
-      await stored.save({ ...state.getState(), known_users: [...known_users] });
+      await stored.save({ ...state.getState(), known_users: [...known_users].slice(-known_users_max) });
     },
   };
 }

@@ -58,7 +58,7 @@ describe("trimming", () => {
     await acknowledgeAll(outbox);
     const restarted = await start(storage);
     expect(storage.values.size).toBeLessThan(510);
-    expect([1, 5001].map((card) => restarted.confirmedSeq(event_id, cardUid(card)))).toEqual([0, 2]);
+    expect([1, 6001].map((card) => restarted.confirmedSeq(event_id, cardUid(card)))).toEqual([0, 2]);
   });
 
   it("spares a shift until the server has both its ends", async () => {
