@@ -30,8 +30,14 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
   /** A refund whose reply was lost is asked for again under its id, so its amount is still shown. */
   const unansweredRefunds = new Map<string, string>();
 
+  /** Without this phone's own last writes, the server would answer from before them. */
+  async function sendOwnWrites(): Promise<void> {
+    if (core.outbox.state.getState().pending_transactions > 0) await core.sync.now();
+  }
+
   const accounts: Accounts = {
     async act(name, request) {
+      if (name === "refundWithoutCard" || name === "replaceCard") await sendOwnWrites();
       const { event_id } = cards.key();
       const { id, device_id, actor_user_id } = cards.attempt();
       const whole = { id, device_id, event_id, ...request } as RouteRequest<ActionRoute>;
@@ -44,8 +50,7 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
       return reply;
     },
     async check({ tag, key, base }, options) {
-      // The server must know this phone's own last writes, or it would answer from before them.
-      if (core.outbox.state.getState().pending_transactions > 0) await core.sync.now();
+      await sendOwnWrites();
       const { seq: card_seq, mark, balance_minor } = base;
       const request = { ...options, event_id: key.event_id, uid: tag.uid, card_seq, mark, balance_minor };
       try {

@@ -1,0 +1,121 @@
+import { currentSlot, decodeSlots, type EventKey } from "@/shared/card-format";
+
+import { openCore } from "@/lib/core";
+import { createEmulatedReader } from "@/lib/emulator/emulated-reader";
+import { EmulatedTag } from "@/lib/emulator/emulated-tag";
+import type { ModelName } from "@/lib/emulator/models";
+import { present, type Interruption } from "@/lib/emulator/present";
+import { assemblePhone, type Phone } from "@/lib/phone";
+import type { TapState } from "@/lib/tap/tap-state";
+import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
+import { tap, walkAway } from "@/scripts/rig/operator";
+import { seededRandom } from "@/scripts/rig/seeded-random";
+import type { Membership } from "@/shared/schemas/events";
+
+import type { Festival, Reachable } from "./server";
+
+const random = seededRandom(1);
+let handsets_made = 0;
+
+/** The real phone logic on fake hardware, with a hand to tap cards on it. It syncs only when told to. */
+export class Handset {
+  phone!: Phone;
+  reader = createEmulatedReader();
+  readonly ports: FakePorts = fakePorts({ seed: 1000 + handsets_made++ });
+
+  private constructor(private readonly server: Reachable) {}
+
+  /** Signed in and at work; a vendor has a shift open. */
+  static async open(
+    server: Reachable,
+    email: string,
+    { event_id, role, stall_id }: Pick<Membership, "event_id" | "role" | "stall_id">,
+  ) {
+    const handset = new Handset(server);
+    const { session, shifts } = await handset.restart();
+    await session.requestCode(email);
+    await session.verifyCode(email, await server.codeFor(email));
+    await session.refreshEvents();
+    await session.enter(event_id, role, stall_id);
+    if (stall_id) await shifts.open("");
+    return handset;
+  }
+
+  static desk(server: Reachable, { admin, event }: Pick<Festival, "admin" | "event">) {
+    return Handset.open(server, admin.user.email, { event_id: event.id, role: "admin", stall_id: null });
+  }
+
+  static till(server: Reachable, { vendor }: Pick<Festival, "vendor">) {
+    return Handset.open(server, vendor.user.email, vendor.membership);
+  }
+
+  async restart() {
+    this.ports.storage.restart();
+    this.ports.clock.cancelTimers();
+    const reader = (this.reader = createEmulatedReader());
+    const options = {
+      default_server_url: this.server.url,
+      require_https: false,
+      acknowledged_budget_bytes: 65_536,
+    };
+    return (this.phone = await assemblePhone(await openCore(this.ports, options), () => reader));
+  }
+
+  get screen() {
+    return this.phone.tapper.state.getState();
+  }
+
+  tap(chip: EmulatedTag, interruption?: Interruption) {
+    return tap(this.phone, this.reader, present(chip, interruption));
+  }
+
+  /** Taps the card for the job on screen, and clears the verdict. */
+  async finish(chip: EmulatedTag): Promise<TapState> {
+    const verdict = await this.tap(chip);
+    await walkAway(this.phone);
+    return verdict;
+  }
+
+  ringUp(amount_minor: number) {
+    this.phone.basket.clear();
+    this.phone.basket.addAmount(amount_minor);
+    this.phone.checkout.charge();
+  }
+
+  sell(chip: EmulatedTag, amount_minor: number) {
+    this.ringUp(amount_minor);
+    return this.finish(chip);
+  }
+
+  startLink(holder_label: string | null, amount_minor: number) {
+    this.phone.desk.link({ holder_label, opening: { amount_minor, method: "cash" } });
+  }
+
+  /** A new card with this much on it. */
+  async issue(amount_minor: number, holder_label = "Guest A", chip = blankTag()) {
+    this.startLink(holder_label, amount_minor);
+    const verdict = await this.finish(chip);
+    if (verdict.stage !== "done") throw new Error(`The link ended as ${JSON.stringify(verdict)}`);
+    return chip;
+  }
+
+  /** What the card itself holds. */
+  read(chip: EmulatedTag, key: EventKey = this.phone.replica.key()) {
+    return currentSlot(decodeSlots(key, chip.uid, chip.peek(4, 15)))?.slot;
+  }
+}
+
+export function blankTag(model?: ModelName, auth0?: "at_once" | "next_power_up") {
+  return EmulatedTag.blank({
+    uid: `04${random.uuid().slice(-12)}`.toUpperCase(),
+    random: random.fraction,
+    model,
+    auth0,
+  });
+}
+
+/** The checksum page lands, but the phone never hears so. */
+export const landsUnconfirmed: Interruption = {
+  at: ([code, page]) => code === 0xa2 && (page === 11 || page === 15),
+  fault: "ack_lost",
+};
