@@ -2,7 +2,7 @@ import type { Queued } from "./chunk";
 import type { Entry } from "./entries";
 
 /** A phone's entries for one event and user go up in order, under that user's authority. */
-export interface StreamId {
+interface StreamId {
   event_id: string;
   user_id: string;
 }
@@ -24,10 +24,6 @@ export interface Stream extends StreamProgress {
 
 export type Delivery = { stage: "pending" | "acknowledged" } | { stage: "failed"; reason: string };
 
-export function streamKey({ event_id, user_id }: StreamId): string {
-  return `${event_id} ${user_id}`;
-}
-
 /** Each entry's stage, with running totals so that a sale costs the same however long the queue is. */
 export class Streams {
   readonly failed = new Map<number, Queued>();
@@ -46,7 +42,7 @@ export class Streams {
   }
 
   of({ event_id, user_id }: StreamId): Stream {
-    const key = streamKey({ event_id, user_id });
+    const key = `${event_id} ${user_id}`;
     let stream = this.streams.get(key);
     if (!stream) {
       const progress = { event_id, user_id, acknowledged: 0, trimmed_through: 0 };

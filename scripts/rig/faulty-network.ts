@@ -1,5 +1,6 @@
 import { AxiosError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from "axios";
 
+import { request_timeout_ms } from "@/lib/api/client";
 import type { Network, Unsubscribe } from "@/lib/ports";
 
 import type { ManualClock } from "./manual-clock";
@@ -41,7 +42,7 @@ export class FaultyNetwork implements Network {
     if (fault === "cut") throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, request);
     if (fault === "request_lost" || fault === "reply_lost") {
       if (fault === "reply_lost") await send();
-      while (request.signal?.aborted === false) this.clock.advance(1000);
+      this.clock.advance(request_timeout_ms);
       throw new AxiosError("canceled", AxiosError.ERR_CANCELED, request);
     }
     const answer = fault === "captive_portal" ? portal_page : fault;

@@ -50,7 +50,7 @@ export class MemoryStorage implements KeyValueStorage {
     this.capacity_bytes = this.used_bytes + spare_bytes;
   }
 
-  /** The app starts again: the disk is as it was left, and planned faults are over. */
+  /** The app starts again: the disk is as it was left, and planned faults are over. Let the old app's calls end first. */
   restart(): void {
     this.dead = false;
     this.planned.clear();

@@ -1,0 +1,125 @@
+import { getAdapter } from "axios";
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+
+import { migratedSnapshot } from "../support/empty-database";
+import { callerAt } from "../support/http";
+import { addMember, setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
+import {
+  blockCard,
+  booked,
+  editMenu,
+  minute_ms,
+  newPorts,
+  phoneOf,
+  refusal,
+  sell,
+  startApp,
+  takeOver,
+} from "./vendor-phone";
+
+let server: TestServer;
+let festival: Festival;
+let backup: Blob;
+
+beforeEach(async () => {
+  server = await startTestServer({ storage: { kind: "memory", snapshot: await migratedSnapshot() } });
+  festival = await setUpFestival(server);
+});
+afterEach(() => server.close());
+
+/** The phones keep one address, as behind a proxy, while the server behind it is replaced. */
+function portsBehindProxy() {
+  return newPorts({ deliver: (request) => getAdapter("http")({ ...request, baseURL: server.url }) });
+}
+
+async function takeBackup() {
+  backup = await server.snapshot!();
+}
+
+async function restore() {
+  await server.close();
+  server = await startTestServer({ storage: { kind: "memory", snapshot: backup } });
+  Object.assign(festival.admin, callerAt(server.url, festival.admin.token));
+}
+
+describe("a server restored from an old backup", () => {
+  it("is refilled by the phones, with the sales of a volunteer who has gone home", async () => {
+    const { admin, event, stall, vendor } = festival;
+    const [second, third] = [
+      await addMember(server, admin, event, stall),
+      await addMember(server, admin, event, stall),
+    ];
+    const one = await phoneOf(server, vendor, portsBehindProxy());
+    const two = await phoneOf(server, second, portsBehindProxy());
+    const ids = await sell(one, 5);
+    await one.sync.now();
+    await takeBackup();
+
+    ids.push(...(await sell(one, 250)), ...(await sell(two, 7)));
+    const item = await editMenu(one, {});
+    await one.session.signOut();
+    await takeOver(one, server, third);
+    ids.push(...(await sell(one, 3)));
+    await blockCard(festival, "04AABBCCDDEE01");
+    for (const phone of [one, two]) await phone.sync.now();
+    ids.push(...(await sell(two, 2)));
+
+    await restore();
+    expect(await booked(festival)).toHaveLength(5);
+    for (const phone of [one, two]) await phone.sync.now();
+    expect(await booked(festival)).toEqual(ids.sort());
+    expect(two.replica.state.getState().menu).toEqual([item]);
+    expect(two.replica.blockReason("04AABBCCDDEE01")).toBeNull();
+    expect(one.sync.state.getState().problem).toBeNull();
+  });
+
+  it("is noticed by a phone that nobody is signed in on, and refilled across a restart", async () => {
+    const phone = await phoneOf(server, festival.vendor, portsBehindProxy());
+    await takeBackup();
+    const ids = await sell(phone, 300);
+    await phone.session.signOut();
+    await phone.sync.now();
+
+    await restore();
+    phone.ports.clock.advance(10 * minute_ms);
+    let pushes = 0;
+    phone.ports.network.chooseFault = ({ url }) => (url === "/sync/push" && ++pushes === 3 ? "cut" : null);
+    await phone.sync.now();
+    expect(await booked(festival)).toHaveLength(200);
+    await (await startApp(server, phone.ports)).sync.now();
+    expect(await booked(festival)).toEqual(ids.sort());
+  });
+
+  it("gets again a record that it had taken only on Retry now", async () => {
+    const phone = await phoneOf(server, festival.vendor, portsBehindProxy());
+    const ids = await sell(phone, 1);
+    phone.ports.network.failNext("/sync/push", refusal(409));
+    await phone.sync.now();
+    ids.push(...(await sell(phone, 1)));
+    await phone.sync.now();
+    await takeBackup();
+    await phone.sync.retry();
+
+    await restore();
+    await (await startApp(server, phone.ports)).sync.now();
+    expect(await booked(festival)).toEqual(ids.sort());
+  });
+
+  it("gets what a phone still has, and the phone says that it had let go of the rest", async () => {
+    const phone = await phoneOf(server, festival.vendor, portsBehindProxy(), {
+      acknowledged_budget_bytes: 50_000,
+    });
+    await takeBackup();
+    await sell(phone, 200);
+    await phone.sync.now();
+    const kept = [...phone.outbox.entries()].map(({ body }) => body.id);
+    expect(kept.length).toBeLessThan(100);
+
+    await restore();
+    await phone.sync.now();
+    await phone.sync.now();
+    expect(await booked(festival)).toEqual(kept.sort());
+    expect(phone.outbox.state.getState().pending).toBe(0);
+    expect(phone.sync.state.getState().problem).toContain("restored from a backup");
+  });
+});
