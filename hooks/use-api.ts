@@ -14,7 +14,7 @@ import type { RouteName, RouteReply, RouteRequest } from "@/shared/routes";
 
 import { usePhone } from "./use-phone";
 
-type PagedRoute = {
+export type PagedRoute = {
   [Name in RouteName]: RouteReply<Name> extends { next_cursor: unknown } ? Name : never;
 }[RouteName];
 
@@ -30,6 +30,7 @@ export function useApiQuery<Name extends RouteName>(
 export function useApiPages<Name extends PagedRoute>(
   name: Name,
   request: RouteRequest<Name>,
+  options?: { enabled: boolean; refetchInterval(query: { state: { data?: { pages: unknown[] } } }): number | false },
 ): UseInfiniteQueryResult<InfiniteData<RouteReply<Name>>> {
   const { api } = usePhone();
   return useInfiniteQuery({
@@ -37,6 +38,7 @@ export function useApiPages<Name extends PagedRoute>(
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam }) => api(name, { ...request, cursor: pageParam }),
     getNextPageParam: (page) => page.next_cursor,
+    ...options,
   });
 }
 

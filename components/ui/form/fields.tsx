@@ -72,8 +72,8 @@ export function EmailField(props: TextFieldProps): ReactNode {
 
 type ChoiceProps = FieldProps & { options: readonly Option<string>[] };
 
-export function PickerField({ options, ...field }: ChoiceProps): ReactNode {
-  return <Select {...useBinding<string>(field)} options={options} />;
+export function PickerField({ options, disabled, ...field }: ChoiceProps & { disabled?: boolean }): ReactNode {
+  return <Select {...useBinding<string>(field)} options={options} disabled={disabled} />;
 }
 
 /** For two to four choices, which are quicker in view than in a picker. */

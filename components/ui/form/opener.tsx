@@ -9,14 +9,16 @@ import { type FrameProps, inputClass } from "./field-frame";
 interface OpenerProps extends FrameProps {
   shown: string;
   icon: IconName;
+  disabled?: boolean;
   onPress(): void;
 }
 
 /** Looks like a field, and opens the system's picker. */
-export function Opener({ label, error, shown, icon, onPress }: OpenerProps): ReactNode {
+export function Opener({ label, error, shown, icon, disabled, onPress }: OpenerProps): ReactNode {
   return (
     <Touchable
       aria-label={`${label}, ${shown}`}
+      disabled={disabled}
       onPress={onPress}
       className={cn(inputClass(error), "flex-row items-center justify-between gap-2")}
     >

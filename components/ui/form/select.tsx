@@ -15,6 +15,7 @@ export interface SelectProps<Value extends string> extends FrameProps {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
+  disabled?: boolean;
 }
 
 /** The system's picker: a menu on Android and in a browser, a wheel in a sheet on iOS. */
@@ -22,6 +23,7 @@ export function Select<Value extends string>({
   options,
   value,
   onChange,
+  disabled,
   ...frame
 }: SelectProps<Value>): ReactNode {
   const colors = useColors();
@@ -30,6 +32,7 @@ export function Select<Value extends string>({
   const picker = (
     <Picker
       aria-label={frame.label}
+      enabled={!disabled}
       selectedValue={value}
       onValueChange={(chosen) => onChange(chosen)}
       dropdownIconColor={colors.muted}
@@ -58,7 +61,7 @@ export function Select<Value extends string>({
   const shown = options.find((option) => option.value === value)?.label ?? "";
   return (
     <FieldFrame {...frame}>
-      <Opener {...frame} shown={shown} icon="chevron-down" onPress={() => setOpen(true)} />
+      <Opener {...frame} shown={shown} disabled={disabled} icon="chevron-down" onPress={() => setOpen(true)} />
       <Sheet
         visible={open}
         title={frame.label}
