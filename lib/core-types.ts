@@ -10,9 +10,6 @@ import type { Api } from "./api/api";
 import type { Outbox } from "./outbox/outbox";
 import type { Ports, Unsubscribe } from "./ports";
 
-export type { Outbox, OutboxState } from "./outbox/outbox";
-export type { Delivery } from "./outbox/streams";
-
 /** The event and role that the user chose on the Event picker. */
 export interface Workplace {
   event: Event;

@@ -72,6 +72,7 @@ describe("a running till", () => {
 
   it("is online when the phone reports no internet but our server answers", async () => {
     const { festival, phone } = await runningTill();
+    // The system's verdict never reaches sync: losing the internet is one more change of network.
     phone.ports.network.announceChange();
     const ids = await sell(phone, 1);
     await syncEnds(phone);
