@@ -88,7 +88,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
 function Header({ title, subtitle, actions, leave, onLeave = goBack, className }: ScreenProps): ReactNode {
   return (
-    <View className={cn(className, "min-h-16 flex-row items-center gap-2 py-2")}>
+    <View className={cn(className, "flex-row items-center gap-2 pb-2 pt-3 min-h-[68px]")}>
       {leave && (
         <IconButton
           icon={leave === "back" ? "arrow-left" : "close"}

@@ -17,7 +17,7 @@ export function DateInput({ value, onChange, ...frame }: DateInputProps): ReactN
         max="9998-12-30"
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className={cn(inputClass(frame.error), "w-full min-w-0")}
+        className={cn(inputClass(frame.error), "w-full min-w-0 outline-primary")}
         style={{ colorScheme }}
       />
     </FieldFrame>
