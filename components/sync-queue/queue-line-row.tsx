@@ -1,5 +1,5 @@
 import { format } from "date-fns";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { usePhone } from "@/hooks/use-phone";
@@ -7,26 +7,14 @@ import { formatMoney } from "@/shared/money";
 
 import { Badge } from "../ui/badge";
 import { ListRow } from "../ui/list-row";
+import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 import { describeEntry, type QueueLine } from "./queue-lines";
 
 export function QueueLineRow({ line }: { line: QueueLine }): ReactNode {
   const events = useStore(usePhone().session.state, (session) => session.events);
 
-  if (line.stage === "damaged") {
-    return (
-      <ListRow
-        icon="file-alert-outline"
-        tone="warning"
-        title="Damaged entry"
-        subtitle="It can't be read, so it can't be sent. Show this to your organiser."
-      >
-        <Text selectable variant="caption">
-          {line.text}
-        </Text>
-      </ListRow>
-    );
-  }
+  if (line.stage === "damaged") return <DamagedRow text={line.text} />;
 
   const { icon, title, about, at, amount_minor } = describeEntry(line.entry);
   // An entry made by another user of this phone may be for an event that this one can't see.
@@ -48,5 +36,30 @@ export function QueueLineRow({ line }: { line: QueueLine }): ReactNode {
         </>
       )}
     </ListRow>
+  );
+}
+
+function DamagedRow({ text }: { text: string }): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="file-alert-outline"
+        tone="warning"
+        title="Damaged entry"
+        subtitle="It can't be sent. Show it to your organiser."
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title="Damaged entry"
+        subtitle="As it is stored on this phone"
+        onClose={() => setOpen(false)}
+      >
+        <Text selectable className="text-sm">
+          {text}
+        </Text>
+      </Sheet>
+    </>
   );
 }

@@ -36,7 +36,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {(icon || initialsOf) && <Tile icon={icon} initialsOf={initialsOf} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-28 gap-0.5">
+        <View className="max-w-full shrink grow basis-28 gap-0.5">
           <Text variant="row">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {children ? <View className="mt-1 flex-row flex-wrap items-center gap-1.5">{children}</View> : null}

@@ -30,7 +30,7 @@ export function Text({ variant = "body", tone, className, ...props }: TextProps)
   return (
     <NativeText
       maxFontSizeMultiplier={maxGrowth[variant] ?? 2}
-      className={cn("shrink", variants[variant], inkClass[ink], className)}
+      className={cn("min-w-0 max-w-full shrink", variants[variant], inkClass[ink], className)}
       {...props}
     />
   );

@@ -62,6 +62,10 @@ it("shows pending, failed and damaged records, and sends what it can at Retry no
   await phone.see(`2 Jul 18:00 · ${good}`);
   await phone.see("€12.00");
   expect(await phone.audit("sync-queue-offline")).toEqual([]);
+  await phone.press(/^Damaged entry/);
+  await phone.see(/"amount_minor":-1200/);
+  expect(await phone.audit("damaged-entry")).toEqual([]);
+  await phone.press("Close");
 
   await phone.setOffline(false);
   await phone.press("Retry now");

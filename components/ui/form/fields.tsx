@@ -72,7 +72,11 @@ export function EmailField(props: TextFieldProps): ReactNode {
 
 type ChoiceProps = FieldProps & { options: readonly Option<string>[] };
 
-export function PickerField({ options, disabled, ...field }: ChoiceProps & { disabled?: boolean }): ReactNode {
+export function PickerField({
+  options,
+  disabled,
+  ...field
+}: ChoiceProps & { disabled?: boolean }): ReactNode {
   return <Select {...useBinding<string>(field)} options={options} disabled={disabled} />;
 }
 

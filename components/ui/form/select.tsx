@@ -61,7 +61,13 @@ export function Select<Value extends string>({
   const shown = options.find((option) => option.value === value)?.label ?? "";
   return (
     <FieldFrame {...frame}>
-      <Opener {...frame} shown={shown} disabled={disabled} icon="chevron-down" onPress={() => setOpen(true)} />
+      <Opener
+        {...frame}
+        shown={shown}
+        disabled={disabled}
+        icon="chevron-down"
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title={frame.label}
