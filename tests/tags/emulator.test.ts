@@ -3,8 +3,9 @@ import { describe, expect, it } from "vitest";
 
 import { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { present } from "@/lib/emulator/present";
+import { seededRandom } from "@/scripts/rig/seeded-random";
 
-import { blankTag, seededRandom, tagWith } from "./bench";
+import { blankTag, tagWith } from "./bench";
 
 const send = (tag, hex) => tag.transceive(hexToBytes(hex.replaceAll(" ", ""))).then(bytesToHex, () => "no");
 const once = (chip, hex) => send(present(chip), hex);
@@ -135,7 +136,7 @@ describe("a tag pulled away during a write", () => {
     const tag = present(chip, { at: 1, fault });
     expect(await send(tag, "a2 08 00fff0f0")).toBe("no");
     await expect(tag.reselect()).rejects.toThrow("left");
-    const reloaded = EmulatedTag.load(chip.save(), seededRandom().fraction);
+    const reloaded = EmulatedTag.load(chip.save(), seededRandom(2).fraction);
     const reads = new Set();
     for (let read = 0; read < 8; read++) reads.add(await once(reloaded, "3a 08 08"));
     return { chip: reloaded, reads: [...reads] };

@@ -5,15 +5,16 @@ import { supportedModels } from "@/lib/emulator/models";
 import { present } from "@/lib/emulator/present";
 import { paymentTimes } from "@/lib/tag-check/state";
 import { createTagCheck } from "@/lib/tag-check/tag-check";
+import { seededRandom } from "@/scripts/rig/seeded-random";
 
-import { blankTag, cardAfter, seededRandom } from "./bench";
+import { blankTag, cardAfter } from "./bench";
 
 const command_ms = 10;
 
 function organiser() {
   const reader = createEmulatedReader();
   let now_ms = 0;
-  const check = createTagCheck({ reader, clock: { now_ms: () => now_ms }, random: seededRandom() });
+  const check = createTagCheck({ reader, clock: { now_ms: () => now_ms }, random: seededRandom(2) });
   const state = check.state.getState;
 
   /** Resolves when the check has done all that it can with this tap. */

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
 
 import { Unreachable } from "@/lib/api/errors";
@@ -7,6 +5,7 @@ import { Unconfirmed } from "@/lib/card/write-card";
 import { createTray } from "@/lib/practice/tray";
 import { createMemoryJournal } from "@/lib/tag-check/memory-journal";
 import { TagFailure } from "@/lib/tags/commands";
+import { fakePorts } from "@/scripts/rig/fake-ports";
 import { limits } from "@/shared/limits";
 
 import { createEvent, setUpFestival, startTestServer } from "../support/server";
@@ -16,25 +15,17 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-async function phoneOf(person, event, stored = new Map()) {
-  const phone = { network: "up", disk_full: false, stored };
-  const timers = new Set();
-  const storage = {
-    getAllKeys: async () => [...stored.keys()],
-    getItem: async (key) => stored.get(key) ?? null,
-    async setItem(key, value) {
-      if (phone.disk_full) throw new Error("Disk full");
-      stored.set(key, value);
-    },
-  };
-  const clock = { after: (_, task) => (timers.add(task), () => timers.delete(task)) };
-  const random = { uuid: randomUUID, fraction: () => 0.5 };
+let phones = 0;
+
+/** With the `ports` of an earlier phone, it is that phone after a reload. */
+async function phoneOf(person, event, ports = fakePorts({ seed: ++phones })) {
+  const phone = { network: "up", ports, stored: ports.storage.values };
   async function api(name, request) {
     if (phone.network === "hanging") await new Promise(() => {});
     if (phone.network === "down") throw new Unreachable("network");
     return person.call(name, request);
   }
-  const tray = createTray({ ports: { storage, clock, random }, api });
+  const tray = createTray({ ports, api });
   await tray.open(event.id);
 
   async function onTap(uid, work) {
@@ -46,7 +37,7 @@ async function phoneOf(person, event, stored = new Map()) {
   return Object.assign(phone, {
     tray,
     onTap,
-    aSecondPasses: () => [...timers].forEach((task) => (timers.delete(task), task())),
+    aSecondPasses: () => ports.clock.advance(1000),
     labels: () => tray.state.getState().wristbands.map(({ label }) => label),
     charge: (uid, amount_minor) =>
       onTap(uid, (tag) => changeBalance(tag, -amount_minor, summerFest, journal)),
@@ -77,7 +68,7 @@ it("keeps a payment made offline through a reload, and shares it on reconnecting
   const { desk, till, uid, vendor, event } = await practice();
   till.network = "down";
   await till.charge(uid, 1200);
-  await (await phoneOf(vendor, event, till.stored)).tray.refresh();
+  await (await phoneOf(vendor, event, till.ports)).tray.refresh();
   expect((await desk.charge(uid, 100)).balance_before).toBe(3800);
 });
 
@@ -91,9 +82,8 @@ it("waits no longer than a second for a server that hangs", async () => {
 
 it("acknowledges no write that it could not store", async () => {
   const { till, uid } = await practice();
-  till.disk_full = true;
+  till.ports.storage.failWrite(3, "fails");
   await expect(till.charge(uid, 1200)).rejects.toThrow(TagFailure);
-  till.disk_full = false;
   expect((await till.charge(uid, 100)).balance_before).toBe(5000);
 });
 
@@ -149,7 +139,7 @@ it("offers an admin the wristbands of their last practice event, after this one'
 it("replaces a damaged copy with the server's", async () => {
   const { till, uid, vendor, event } = await practice();
   for (const key of till.stored.keys()) till.stored.set(key, "{broken");
-  const reloaded = await phoneOf(vendor, event, till.stored);
+  const reloaded = await phoneOf(vendor, event, till.ports);
   expect((await reloaded.charge(uid, 100)).balance_before).toBe(5000);
 });
 
