@@ -112,6 +112,8 @@ export const routes = {
     eventScope, reports.books),
   listFindings: route("admin", "GET /reconciliation/findings", "Cards that need an admin's eye",
     reports.findingQuery, reports.findingPage),
+  getFinding: route("admin", "GET /reconciliation/findings/:uid", "One card's findings, which may be none",
+    eventScope.extend(cardScope), reports.finding),
   reviewFinding: route("admin", "POST /reconciliation/findings/:uid/review", "Mark a card's findings reviewed",
     reports.reviewRequest.extend(cardScope), reports.finding),
   listTills: route("admin", "GET /reconciliation/tills", "Each phone's last report",

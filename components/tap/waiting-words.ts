@@ -38,7 +38,7 @@ const whichCard: Partial<Record<JobKind, string>> = {
 
 const turnOn = { tone: "warning", icon: "cellphone-nfc-off", title: "Turn on NFC in settings" } as const;
 
-const unavailable: Record<Exclude<ReaderState, "ready">, WaitingWords> = {
+export const unavailable: Record<Exclude<ReaderState, "ready">, WaitingWords> = {
   off: { ...turnOn, message: "This screen carries on by itself once NFC is on.", way_on: "settings" },
   missing: {
     ...turnOn,

@@ -24,7 +24,7 @@ function findingOf(row: FindingRow): Finding {
   };
 }
 
-export const findingHandlers: Handlers<"listFindings" | "reviewFinding"> = {
+export const findingHandlers: Handlers<"listFindings" | "getFinding" | "reviewFinding"> = {
   async listFindings({ db, input: { event_id, reviewed, limit, cursor } }) {
     const [after_uid] = readCursor(cursor, z.tuple([cardUid])) ?? [""];
     const found = await db.query<FindingRow>(
@@ -34,6 +34,15 @@ export const findingHandlers: Handlers<"listFindings" | "reviewFinding"> = {
     );
     const { rows, next_cursor } = pageOf(found, limit, ({ uid }) => [uid]);
     return { findings: rows.map(findingOf), next_cursor };
+  },
+
+  async getFinding({ db, input: { event_id, uid } }) {
+    const [row] = await db.query<FindingRow>(
+      `select ${columns} from card_accounts where event_id = $1 and uid = $2`,
+      [event_id, uid],
+    );
+    if (!row) throw notFound(`This event knows nothing of card ${uid}`);
+    return findingOf(row);
   },
 
   async reviewFinding({ db, clock, caller, input: { event_id, uid, note } }) {
