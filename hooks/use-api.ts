@@ -30,7 +30,10 @@ export function useApiQuery<Name extends RouteName>(
 export function useApiPages<Name extends PagedRoute>(
   name: Name,
   request: RouteRequest<Name>,
-  options?: { enabled: boolean; refetchInterval(query: { state: { data?: { pages: unknown[] } } }): number | false },
+  options?: {
+    enabled: boolean;
+    refetchInterval(query: { state: { data?: { pages: unknown[] } } }): number | false;
+  },
 ): UseInfiniteQueryResult<InfiniteData<RouteReply<Name>>> {
   const { api } = usePhone();
   return useInfiniteQuery({

@@ -1,0 +1,1 @@
+export { CardList as default } from "@/components/cards/card-list";

@@ -1,0 +1,1 @@
+export { EventMenu as default } from "@/components/organise/event-menu";

@@ -1,0 +1,1 @@
+export { TopUp as default } from "@/components/desk/top-up";

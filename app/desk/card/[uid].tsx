@@ -1,0 +1,1 @@
+export { CardDetail as default } from "@/components/cards/card-detail";

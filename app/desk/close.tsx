@@ -1,0 +1,1 @@
+export { CloseEvent as default } from "@/components/close-event/close-event";

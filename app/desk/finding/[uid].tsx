@@ -1,0 +1,1 @@
+export { FindingDetail as default } from "@/components/reconciliation/finding-detail";

@@ -1,0 +1,1 @@
+export { LinkCard as default } from "@/components/desk/link-card";

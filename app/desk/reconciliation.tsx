@@ -1,0 +1,1 @@
+export { Reconciliation as default } from "@/components/reconciliation/reconciliation";

@@ -1,0 +1,1 @@
+export { Stalls as default } from "@/components/stalls/stalls";

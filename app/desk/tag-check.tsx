@@ -1,0 +1,1 @@
+export { TagCheckScreen as default } from "@/components/tag-check/tag-check";

@@ -1,0 +1,1 @@
+export { PushedTransactions as default } from "@/components/transactions/transactions";

@@ -1,0 +1,92 @@
+import { useFormikContext } from "formik";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import type { z } from "zod";
+
+import { type DeskTaps, useTapGate } from "@/hooks/use-desk-taps";
+import { useMoney } from "@/hooks/use-money";
+import { useWorkplace } from "@/hooks/use-phone";
+import type { TopUp } from "@/lib/desk/card-money";
+
+import { EventStatusBanner } from "../organise/event-status";
+import { Banner } from "../ui/banner";
+import { ConfirmDialog } from "../ui/confirm-dialog";
+import { Form, SubmitButton } from "../ui/form/form";
+import { Screen, type ScreenProps } from "../ui/screen";
+import { LastCard } from "./last-card";
+import { ReaderNotice } from "./reader-notice";
+import { WithheldNotice } from "./withheld-notice";
+
+interface GuestFormProps<Wanted> extends Pick<ScreenProps, "title" | "leave" | "actions"> {
+  schema: z.ZodType<Wanted>;
+  /** The fields that are emptied for the next guest. The method stays. */
+  blank: Record<string, string>;
+  submitLabel: string;
+  lastTitle: string;
+  taps: DeskTaps;
+  job(wanted: Wanted): void;
+  children(disabled: boolean): ReactNode;
+}
+
+/** Serves one guest after another: the fields, their payment, then the tap. A declined tap leaves what was typed. */
+export function GuestForm<Wanted extends TopUp>(props: GuestFormProps<Wanted>): ReactNode {
+  const { schema, blank, submitLabel, lastTitle, taps, job, children, ...screen } = props;
+  const money = useMoney();
+  const closed = useWorkplace().event.status === "closed";
+  const gate = useTapGate();
+  const disabled = closed || gate.disabled || gate.needsConnection;
+  const [unpaid, setUnpaid] = useState<Wanted | null>(null);
+  const [served, setServed] = useState(0);
+
+  const serve = (wanted: Wanted): void =>
+    taps.start(
+      () => job(wanted),
+      () => setServed((count) => count + 1),
+    );
+
+  return (
+    <Form
+      schema={schema}
+      initialValues={{ ...blank, method: "cash" }}
+      onSubmit={(wanted) => (wanted.amount_minor > 0 ? setUnpaid : serve)(wanted)}
+    >
+      <Screen
+        {...screen}
+        width="form"
+        contentClassName="gap-4"
+        footer={<SubmitButton icon="contactless-payment" label={submitLabel} {...gate} disabled={disabled} />}
+      >
+        {gate.needsConnection && (
+          <Banner
+            tone="muted"
+            icon="cloud-off-outline"
+            title="Needs connection"
+            message="The desk checks each card with the server. Tills keep selling without it."
+          />
+        )}
+        {closed ? <EventStatusBanner /> : <ReaderNotice />}
+        <WithheldNotice taps={taps} />
+        {children(disabled)}
+        <LastCard title={lastTitle} taps={taps} />
+      </Screen>
+      {unpaid && (
+        <ConfirmDialog
+          title={`Take ${money(unpaid.amount_minor)} ${unpaid.method === "cash" ? "in cash" : "on the terminal"}`}
+          message="Take the guest's payment first. Then tap their card."
+          confirmLabel="Paid, tap card"
+          needsConnection={gate.needsConnection}
+          onConfirm={() => serve(unpaid)}
+          onClose={() => setUnpaid(null)}
+        />
+      )}
+      <NextGuest key={served} blank={blank} />
+    </Form>
+  );
+}
+
+/** Empties the fields each time that it mounts. */
+function NextGuest({ blank }: { blank: Record<string, string> }): null {
+  const { values, resetForm } = useFormikContext<Record<string, string>>();
+  const empty = useEffectEvent(() => resetForm({ values: { ...values, ...blank } }));
+  useEffect(() => empty(), []);
+  return null;
+}
