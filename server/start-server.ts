@@ -2,10 +2,11 @@ import { once } from "node:events";
 import type { Server } from "node:http";
 import { type AddressInfo, isIPv6 } from "node:net";
 
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
 
 import { loadSecret } from "./auth/secret";
 import { createTokens } from "./auth/tokens";
+import { createLog } from "./config/log";
 import { openStore, type Storage, type Store } from "./db/store";
 import { handlers } from "./handlers";
 import { type AppOptions, createApp } from "./http/app";
@@ -42,7 +43,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     host = "127.0.0.1",
     port = 0,
     clock = () => new Date(),
-    log = pino({ level: "error" }),
+    log = createLog("error"),
   } = options;
   const store = await openStore(options.storage, log);
   try {

@@ -3,7 +3,7 @@ import type { Logger } from "pino";
 
 import { connection_wait_ms, type Engine } from "./engine";
 
-export function openPostgres(database_url: string, log: Logger): Engine {
+export async function openPostgres(database_url: string, log: Logger): Promise<Engine> {
   const pool = new pg.Pool({
     connectionString: database_url,
     connectionTimeoutMillis: connection_wait_ms,
@@ -15,5 +15,8 @@ export function openPostgres(database_url: string, log: Logger): Engine {
   pool.on("connect", (client) =>
     client.on("error", (err) => log.warn({ err }, "Lost a database connection")),
   );
+  await pool.query("select").catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Error(`DATABASE_URL: can't connect to PostgreSQL (${message || code})`);
+  });
   return { pool, close: () => pool.end() };
 }

@@ -1,7 +1,7 @@
 import type { Logger } from "pino";
 
 import { type Database, databaseOn } from "./database";
-import { openInMemory, openOnDisk } from "./embedded";
+import { openInMemory, openOnDisk } from "./embedded/engines";
 import type { Engine } from "./engine";
 import { runMigrations } from "./migrate";
 import { openPostgres } from "./postgres";
@@ -15,14 +15,14 @@ export interface Store extends Omit<Engine, "pool"> {
   db: Database;
 }
 
-async function openEngine(storage: Storage, log: Logger): Promise<Engine> {
+function openEngine(storage: Storage, log: Logger): Promise<Engine> {
   switch (storage.kind) {
     case "postgres":
       return openPostgres(storage.database_url, log);
     case "disk":
-      return openOnDisk(storage.data_dir);
+      return openOnDisk(storage.data_dir, log);
     case "memory":
-      return openInMemory(storage.snapshot);
+      return openInMemory(storage.snapshot, log);
   }
 }
 

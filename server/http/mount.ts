@@ -2,6 +2,7 @@ import { type RequestHandler, Router } from "express";
 
 import { type Route, type RouteName, routes } from "@/shared/routes";
 
+import type { Caller } from "../auth/tokens";
 import { authorize, identify } from "./access";
 import { Download } from "./download";
 import type { Handlers, Services, SignedIn } from "./handler";
@@ -9,16 +10,20 @@ import { checkInput, fieldReader } from "./input";
 
 type AnyHandler = (context: object) => Promise<unknown>;
 
+function requireToken({ access }: Route, { tokens }: Services): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.caller = await identify(tokens, access, request.get("authorization"));
+    next();
+  };
+}
+
 function serve(route: Route, handler: AnyHandler, services: Services): RequestHandler {
   const readFields = fieldReader(route);
   return async (request, response) => {
     response.set("Cache-Control", "no-store");
-    const caller =
-      route.access === "public"
-        ? null
-        : await identify(services.tokens, route.access, request.get("authorization"));
     const fields = await readFields(request, response);
-    const signedIn: SignedIn | null = caller && {
+    const caller: Caller | undefined = response.locals.caller;
+    const signedIn: SignedIn | undefined = caller && {
       caller,
       memberships: await authorize(services.db, route.access, caller, fields),
     };
@@ -32,11 +37,16 @@ function serve(route: Route, handler: AnyHandler, services: Services): RequestHa
 }
 
 /** The only way into a handler, so no route can skip its access rule or its schema. */
-export function mountRoutes(handlers: Partial<Handlers>, services: Services): Router {
+export function mountRoutes(
+  handlers: Partial<Handlers>,
+  services: Services,
+  limitRate: RequestHandler,
+): Router {
   const router = Router();
   for (const name of Object.keys(handlers) as RouteName[]) {
     const route: Route = routes[name];
-    router[route.method](route.path, serve(route, handlers[name] as AnyHandler, services));
+    const gate = route.access === "public" ? [] : [requireToken(route, services), limitRate];
+    router[route.method](route.path, ...gate, serve(route, handlers[name] as AnyHandler, services));
   }
   return router;
 }

@@ -1,10 +1,8 @@
-import type { Role } from "@/shared/schemas/events";
-
 export interface InvitationMail {
   email: string;
   inviter_email: string;
   event_name: string;
-  role: Role;
+  /** Null for an admin. */
   stall_name: string | null;
 }
 

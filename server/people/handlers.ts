@@ -54,11 +54,11 @@ export const peopleHandlers: Handlers<"listMemberships" | "invite" | "removeMemb
     const { db, mailer, log, caller } = context;
     const { membership, added } = await db.transaction((tx) => addMember(tx, context));
     if (added && membership.status === "invited") {
-      const { event_id, invited_email: email, role, stall_name } = membership;
+      const { event_id, invited_email: email, stall_name } = membership;
       const { name: event_name } = await getEvent(db, event_id);
       // The invitation holds without its mail, so the admin isn't kept waiting for the mail server.
       mailer
-        .sendInvitation({ email, inviter_email: caller.email, event_name, role, stall_name })
+        .sendInvitation({ email, inviter_email: caller.email, event_name, stall_name })
         .catch((err: unknown) =>
           log.error({ err, membership_id: membership.id }, "An invitation could not be mailed"),
         );

@@ -1,0 +1,5 @@
+import { writeFileSync } from "node:fs";
+
+import { openApiDocument } from "./openapi";
+
+writeFileSync("docs/openapi.json", openApiDocument());
