@@ -1,5 +1,5 @@
 // Exports the web app to dist/web, unless that was built from these same sources.
-import { execSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -30,9 +30,13 @@ const stamp = hash.digest("hex");
 
 if (!existsSync(stampFile) || readFileSync(stampFile, "utf8") !== stamp) {
   console.log("Building the web app…");
-  execSync("npx expo export --platform web --output-dir dist/web", {
-    stdio: "inherit",
-    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
-  });
+  execFileSync(
+    process.execPath,
+    ["node_modules/expo/bin/cli", "export", "-p", "web", "--output-dir", "dist/web"],
+    {
+      stdio: "inherit",
+      env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", CI: "1" },
+    },
+  );
   writeFileSync(stampFile, stamp);
 }

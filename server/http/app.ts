@@ -40,7 +40,7 @@ function logRequests(log: Logger): RequestHandler {
   };
 }
 
-export function createApp(handlers: Partial<Handlers>, services: Services, options: AppOptions): Express {
+export function createApp(handlers: Handlers, services: Services, options: AppOptions): Express {
   const app = express();
   app.set("etag", false);
   app.set("trust proxy", options.proxy_hops ?? 0);

@@ -38,12 +38,12 @@ function serve(route: Route, handler: AnyHandler, services: Services): RequestHa
 
 /** The only way into a handler, so no route can skip its access rule or its schema. */
 export function mountRoutes(
-  handlers: Partial<Handlers>,
+  handlers: Handlers,
   services: Services,
   limitRate: RequestHandler,
 ): Router {
   const router = Router();
-  for (const name of Object.keys(handlers) as RouteName[]) {
+  for (const name of Object.keys(routes) as RouteName[]) {
     const route: Route = routes[name];
     const gate = route.access === "public" ? [] : [requireToken(route, services), limitRate];
     router[route.method](route.path, ...gate, serve(route, handlers[name] as AnyHandler, services));
