@@ -11,7 +11,7 @@ import { EmptyState } from "../ui/states";
 import { QueueLineRow } from "./queue-line-row";
 import { queueLines, summaryOf } from "./queue-lines";
 
-export function SyncQueue(): ReactNode {
+export function SyncQueue({ asTab }: { asTab?: boolean }): ReactNode {
   const { outbox, sync } = usePhone();
   // This screen renders only when the counts change, so the walk over the outbox needs no memo.
   const counts = useStore(outbox.state);
@@ -20,7 +20,7 @@ export function SyncQueue(): ReactNode {
     <Screen
       title="Sync queue"
       subtitle={summaryOf(counts)}
-      leave="back"
+      leave={asTab ? undefined : "back"}
       scroll={false}
       footer={<Button icon="refresh" label="Retry now" onPress={() => sync.retry()} />}
     >

@@ -12,12 +12,7 @@ interface TabBar {
   screenListeners: { tabPress(): void };
 }
 
-const screenListeners = {
-  tabPress(): void {
-    // A browser has only the full vibration, which at a till means a verdict.
-    if (Platform.OS !== "web") vibrate("touch");
-  },
-};
+const screenListeners = { tabPress: (): void => vibrate("touch") };
 
 /** Spread it over `Tabs`. */
 export function useTabBar(): TabBar {

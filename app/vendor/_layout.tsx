@@ -1,0 +1,1 @@
+export { VendorTabs as default } from "@/components/till/vendor-tabs";

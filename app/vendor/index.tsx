@@ -1,0 +1,1 @@
+export { Till as default } from "@/components/till/till";

@@ -1,0 +1,1 @@
+export { MenuEditor as default } from "@/components/menu/menu-editor";

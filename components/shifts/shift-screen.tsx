@@ -1,0 +1,94 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
+
+import { usePhone, useWorkplace } from "@/hooks/use-phone";
+import { useStallShifts } from "@/hooks/use-stall-shifts";
+import type { LocalShift } from "@/lib/till/shifts";
+
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { Section } from "../ui/card";
+import { ConfirmDialog } from "../ui/confirm-dialog";
+import { List } from "../ui/list";
+import { Screen } from "../ui/screen";
+import { EmptyState, LoadingState } from "../ui/states";
+import { OpenShiftForm } from "./open-shift-form";
+import { ShiftRow } from "./shift-row";
+import { ShiftFigures, shiftHours, ShiftSheet } from "./shift-summary";
+
+export function ShiftScreen(): ReactNode {
+  const { shifts } = usePhone();
+  const open = useStore(shifts.state, (state) => state.open);
+  const [asking, setAsking] = useState(false);
+  const [closed, setClosed] = useState<LocalShift | null>(null);
+  // Summing shifts walks the whole outbox, which must not happen at every sale behind the till.
+  const focused = useIsFocused();
+
+  const close = <Button icon="clock-check-outline" label="Close shift" onPress={() => setAsking(true)} />;
+  return (
+    <Screen
+      title="Shift"
+      subtitle={open ? shiftHours(open) : "No shift is open"}
+      scroll={false}
+      footer={open ? close : <OpenShiftForm />}
+    >
+      {focused && <StallShifts />}
+      <ConfirmDialog
+        visible={asking}
+        title="Close this shift?"
+        message="Its last sale can't be undone after that. You can open a new shift at any time."
+        confirmLabel="Close shift"
+        onConfirm={async () => setClosed(await shifts.close())}
+        onClose={() => setAsking(false)}
+      />
+      {closed && !asking && (
+        <ShiftSheet title="Shift closed" shift={closed} onClose={() => setClosed(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function StallShifts(): ReactNode {
+  const { event, stall } = useWorkplace();
+  const { current, others, query } = useStallShifts(event.id, stall!.id);
+  const header = (
+    <>
+      {current && <ShiftFigures shift={current} />}
+      <Section title="Past shifts" />
+      {query.isError && !query.data && (
+        <Banner
+          tone="muted"
+          icon="cloud-off-outline"
+          title="Only this phone's shifts"
+          message="Other phones' shifts show when the server answers."
+        />
+      )}
+    </>
+  );
+  const none = (
+    <EmptyState
+      icon="history"
+      tone="muted"
+      title="No past shifts"
+      message="A shift is listed here once it is closed."
+    />
+  );
+  const more = (
+    <Button
+      variant="secondary"
+      label="Load more"
+      onPress={() => query.fetchNextPage({ throwOnError: true })}
+    />
+  );
+  return (
+    <List
+      items={others}
+      keyOf={({ id }) => id}
+      renderItem={(shift) => <ShiftRow shift={shift} />}
+      header={header}
+      empty={query.isPending ? <LoadingState /> : none}
+      footer={query.hasNextPage ? more : null}
+    />
+  );
+}
