@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import type { z } from "zod";
 
 import { type DeskTaps, useTapGate } from "@/hooks/use-desk-taps";
@@ -16,10 +16,12 @@ import { LastCard } from "./last-card";
 import { ReaderNotice } from "./reader-notice";
 import { WithheldNotice } from "./withheld-notice";
 
+type Fields = Record<string, string>;
+
 interface GuestFormProps<Wanted> extends Pick<ScreenProps, "title" | "leave" | "actions"> {
   schema: z.ZodType<Wanted>;
   /** The fields that are emptied for the next guest. The method stays. */
-  blank: Record<string, string>;
+  blank: Fields;
   submitLabel: string;
   lastTitle: string;
   taps: DeskTaps;
@@ -35,12 +37,12 @@ export function GuestForm<Wanted extends TopUp>(props: GuestFormProps<Wanted>): 
   const gate = useTapGate();
   const disabled = closed || gate.disabled || gate.needsConnection;
   const [unpaid, setUnpaid] = useState<Wanted | null>(null);
-  const [served, setServed] = useState(0);
+  const [next, setNext] = useState<Fields | null>(null);
 
   const serve = (wanted: Wanted): void =>
     taps.start(
       () => job(wanted),
-      () => setServed((count) => count + 1),
+      () => setNext({ ...blank, method: wanted.method }),
     );
 
   return (
@@ -78,15 +80,13 @@ export function GuestForm<Wanted extends TopUp>(props: GuestFormProps<Wanted>): 
           onClose={() => setUnpaid(null)}
         />
       )}
-      <NextGuest key={served} blank={blank} />
+      {next && <NextGuest values={next} />}
     </Form>
   );
 }
 
-/** Empties the fields each time that it mounts. */
-function NextGuest({ blank }: { blank: Record<string, string> }): null {
-  const { values, resetForm } = useFormikContext<Record<string, string>>();
-  const empty = useEffectEvent(() => resetForm({ values: { ...values, ...blank } }));
-  useEffect(() => empty(), []);
+function NextGuest({ values }: { values: Fields }): null {
+  const { resetForm } = useFormikContext<Fields>();
+  useEffect(() => resetForm({ values }), [resetForm, values]);
   return null;
 }

@@ -1,0 +1,1 @@
+export { StallDetail as default } from "@/components/stalls/stall-detail";
