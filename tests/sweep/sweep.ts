@@ -117,7 +117,7 @@ export function sweep(name: string, operation: Operation) {
   }
 
   /** One more use of the card shows that it is readable, and proves any write still in doubt. */
-  async function useOnceMore({ desk, other }: Staff, scene: Scene) {
+  async function tapOnceMore({ desk, other }: Staff, scene: Scene) {
     if (name === "link") {
       desk.startLink("Guest A", 0);
       await scene.tap(desk);
@@ -175,7 +175,7 @@ export function sweep(name: string, operation: Operation) {
           const scene = await begin(staff, model);
           await scene.tap(staff[operation.at], mishap);
           await followUp(how, staff, scene, second);
-          await useOnceMore(staff, scene);
+          await tapOnceMore(staff, scene);
           scenes.set(scene, JSON.stringify({ model, mishap, second }));
         }
       }
