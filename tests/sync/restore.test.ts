@@ -1,8 +1,14 @@
+import { join } from "node:path";
+
 import { getAdapter } from "axios";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 
+import { backUp, restore } from "@/server/db/embedded/backup";
+import type { Storage } from "@/server/db/store";
+
 import { migratedSnapshot } from "../support/empty-database";
 import { callerAt } from "../support/http";
+import { scratchDir } from "../support/scratch-dir";
 import { addMember, setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
 import {
   blockCard,
@@ -17,14 +23,21 @@ import {
   takeOver,
 } from "./vendor-phone";
 
+const scratch = scratchDir();
 let server: TestServer;
 let festival: Festival;
-let backup: Blob;
 
-beforeEach(async () => {
-  server = await startTestServer({ storage: { kind: "memory", snapshot: await migratedSnapshot() } });
+async function openOn(storage: Storage) {
+  server = await startTestServer({ storage });
   festival = await setUpFestival(server);
-});
+}
+
+async function restartOn(storage: Storage) {
+  await server.close();
+  server = await startTestServer({ storage });
+  Object.assign(festival.admin, callerAt(server.url, festival.admin.token));
+}
+
 afterEach(() => server.close());
 
 /** The phones keep one address, as behind a proxy, while the server behind it is replaced. */
@@ -32,55 +45,52 @@ function portsBehindProxy() {
   return newPorts({ deliver: (request) => getAdapter("http")({ ...request, baseURL: server.url }) });
 }
 
-async function takeBackup() {
-  backup = await server.snapshot!();
-}
+it("phones refill a new disk from last hour's backup, with the sales of a volunteer who has gone home", async () => {
+  const [data_dir, new_disk, backup] = ["data", "new-disk", "backup.tar.gz"].map((name) =>
+    join(scratch, name),
+  );
+  await openOn({ kind: "disk", data_dir });
+  const { admin, event, stall, vendor } = festival;
+  const [second, third] = [
+    await addMember(server, admin, event, stall),
+    await addMember(server, admin, event, stall),
+  ];
+  const one = await phoneOf(server, vendor, portsBehindProxy());
+  const two = await phoneOf(server, second, portsBehindProxy());
+  const ids = await sell(one, 5);
+  await one.sync.now();
+  await backUp(data_dir, backup);
 
-async function restore() {
-  await server.close();
-  server = await startTestServer({ storage: { kind: "memory", snapshot: backup } });
-  Object.assign(festival.admin, callerAt(server.url, festival.admin.token));
-}
+  ids.push(...(await sell(one, 250)), ...(await sell(two, 7)));
+  const item = await editMenu(one, {});
+  await one.session.signOut();
+  await takeOver(one, server, third);
+  ids.push(...(await sell(one, 3)));
+  await blockCard(festival, "04AABBCCDDEE01");
+  for (const phone of [one, two]) await phone.sync.now();
+  ids.push(...(await sell(two, 2)));
+
+  await restore(new_disk, backup);
+  await restartOn({ kind: "disk", data_dir: new_disk });
+  expect(await booked(festival)).toHaveLength(5);
+  for (const phone of [one, two]) await phone.sync.now();
+  expect(await booked(festival)).toEqual(ids.sort());
+  expect(two.replica.state.getState().menu).toEqual([item]);
+  expect(two.replica.blockReason("04AABBCCDDEE01")).toBeNull();
+  expect(one.sync.state.getState().problem).toBeNull();
+});
 
 describe("a server restored from an old backup", () => {
-  it("is refilled by the phones, with the sales of a volunteer who has gone home", async () => {
-    const { admin, event, stall, vendor } = festival;
-    const [second, third] = [
-      await addMember(server, admin, event, stall),
-      await addMember(server, admin, event, stall),
-    ];
-    const one = await phoneOf(server, vendor, portsBehindProxy());
-    const two = await phoneOf(server, second, portsBehindProxy());
-    const ids = await sell(one, 5);
-    await one.sync.now();
-    await takeBackup();
-
-    ids.push(...(await sell(one, 250)), ...(await sell(two, 7)));
-    const item = await editMenu(one, {});
-    await one.session.signOut();
-    await takeOver(one, server, third);
-    ids.push(...(await sell(one, 3)));
-    await blockCard(festival, "04AABBCCDDEE01");
-    for (const phone of [one, two]) await phone.sync.now();
-    ids.push(...(await sell(two, 2)));
-
-    await restore();
-    expect(await booked(festival)).toHaveLength(5);
-    for (const phone of [one, two]) await phone.sync.now();
-    expect(await booked(festival)).toEqual(ids.sort());
-    expect(two.replica.state.getState().menu).toEqual([item]);
-    expect(two.replica.blockReason("04AABBCCDDEE01")).toBeNull();
-    expect(one.sync.state.getState().problem).toBeNull();
-  });
+  beforeEach(async () => openOn({ kind: "memory", snapshot: await migratedSnapshot() }));
 
   it("is noticed by a phone that nobody is signed in on, and refilled across a restart", async () => {
     const phone = await phoneOf(server, festival.vendor, portsBehindProxy());
-    await takeBackup();
+    const snapshot = await server.snapshot!();
     const ids = await sell(phone, 300);
     await phone.session.signOut();
     await phone.sync.now();
 
-    await restore();
+    await restartOn({ kind: "memory", snapshot });
     phone.ports.clock.advance(10 * minute_ms);
     let pushes = 0;
     phone.ports.network.chooseFault = ({ url }) => (url === "/sync/push" && ++pushes === 3 ? "cut" : null);
@@ -97,10 +107,10 @@ describe("a server restored from an old backup", () => {
     await phone.sync.now();
     ids.push(...(await sell(phone, 1)));
     await phone.sync.now();
-    await takeBackup();
+    const snapshot = await server.snapshot!();
     await phone.sync.retry();
 
-    await restore();
+    await restartOn({ kind: "memory", snapshot });
     await (await startApp(server, phone.ports)).sync.now();
     expect(await booked(festival)).toEqual(ids.sort());
   });
@@ -109,13 +119,13 @@ describe("a server restored from an old backup", () => {
     const phone = await phoneOf(server, festival.vendor, portsBehindProxy(), {
       acknowledged_budget_bytes: 50_000,
     });
-    await takeBackup();
+    const snapshot = await server.snapshot!();
     await sell(phone, 200);
     await phone.sync.now();
     const kept = [...phone.outbox.entries()].map(({ body }) => body.id);
     expect(kept.length).toBeLessThan(100);
 
-    await restore();
+    await restartOn({ kind: "memory", snapshot });
     await phone.sync.now();
     await phone.sync.now();
     expect(await booked(festival)).toEqual(kept.sort());
