@@ -160,7 +160,7 @@ CREATE INDEX "desk_actions_by_other_card" ON "desk_actions" USING btree ("other_
 CREATE INDEX "menu_items_by_change" ON "menu_items" USING btree ("stall_id","change_number");--> statement-breakpoint
 CREATE INDEX "shifts_by_stall" ON "shifts" USING btree ("stall_id","opened_at","id");--> statement-breakpoint
 CREATE INDEX "transactions_by_chain" ON "transactions" USING btree ("card_uid","event_id","card_seq");--> statement-breakpoint
-CREATE INDEX "transactions_by_time" ON "transactions" USING btree ("event_id","created_at_device");--> statement-breakpoint
+CREATE INDEX "transactions_by_time" ON "transactions" USING btree ("event_id","created_at_device","id");--> statement-breakpoint
 CREATE INDEX "transactions_by_stall" ON "transactions" USING btree ("stall_id","created_at_device");--> statement-breakpoint
 CREATE INDEX "transactions_by_shift" ON "transactions" USING btree ("shift_id");--> statement-breakpoint
 CREATE INDEX "transactions_by_rare_type" ON "transactions" USING btree ("event_id","type","created_at_device") WHERE type <> 'payment';--> statement-breakpoint

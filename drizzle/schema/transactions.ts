@@ -54,7 +54,7 @@ export const transactions = pgTable(
   (table) => [
     primaryKey({ columns: [table.id, table.unconfirmed] }),
     index("transactions_by_chain").on(table.card_uid, table.event_id, table.card_seq),
-    index("transactions_by_time").on(table.event_id, table.created_at_device),
+    index("transactions_by_time").on(table.event_id, table.created_at_device, table.id),
     index("transactions_by_stall").on(table.stall_id, table.created_at_device),
     index("transactions_by_shift").on(table.shift_id),
     // An approved payment, which is nearly every row, is in neither of these.

@@ -24,12 +24,9 @@ const format: Options = {
   columns,
   record_delimiter: "windows",
   quoted_match: /[\r\n;\t]/,
+  // Text alone is escaped: a negative number stays a number.
   escape_formulas: true,
-  cast: {
-    // A minus sign would be taken for the start of a formula.
-    number: (number) => ({ value: String(number), escape_formulas: false }),
-    boolean: String,
-  },
+  cast: { boolean: String },
 };
 
 /** A spreadsheet would read 04123456 or 041234E5 as a number, and lose it. */
