@@ -19,7 +19,7 @@ export function callerAt(url: string, token?: string): Caller {
     const rest = { ...fields };
     const filled = path.replace(/:(\w+)/g, (_, param) => {
       delete rest[param];
-      return encodeURIComponent(String(fields[param]));
+      return encodeURIComponent(String(fields[param]).toWellFormed());
     });
     const inQuery = method === "get" || method === "delete";
     const given = Object.entries(rest).filter(([, value]) => value !== undefined);
