@@ -21,6 +21,11 @@ export function sampleRequests(server: TestServer, ledger: Ledger): Record<Route
       const card = await loadCard();
       return { event_id, uid: card.uid, id: randomUUID(), device_id: "desk", ...(await more(card)) };
     };
+  const withGap = (fields: Fields) =>
+    onCard(async ({ topup }) => {
+      await ledger.push(after(after(topup, "payment", -100), "payment", -100));
+      return fields;
+    });
   const invitation = () =>
     ({ event_id, invited_email: newEmail(), role: "vendor", stall_id: stall.id }) as const;
   const page = { limit: 10, cursor: undefined };
@@ -111,15 +116,20 @@ export function sampleRequests(server: TestServer, ledger: Ledger): Record<Route
 
     dashboard: inEvent({ utc_offset_minutes: 120 }),
     listTransactions: onCard(({ uid }) => ({
-      ...{ type: "topup", status: "approved", card_uid: uid, stall_id: undefined, shift_id: undefined },
-      ...{ from: event.starts_at, to: event.ends_at, format: "json", ...page },
+      type: "topup",
+      status: "approved",
+      card_uid: uid,
+      stall_id: undefined,
+      shift_id: undefined,
+      from: event.starts_at,
+      to: event.ends_at,
+      format: "json",
+      ...page,
     })),
     books: inEvent(),
     listFindings: inEvent({ reviewed: "false", ...page }),
-    reviewFinding: onCard(async ({ topup }) => {
-      await ledger.push(after(after(topup, "payment", -100), "payment", -100));
-      return { note: "Till 3 is still out" };
-    }),
+    getFinding: withGap({}),
+    reviewFinding: withGap({ note: "Till 3 is still out" }),
     listTills: inEvent(),
 
     listWristbands: inEvent(),
