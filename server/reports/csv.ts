@@ -10,7 +10,7 @@ import { getEvent } from "../events/events";
 import { readLog } from "./log";
 
 /** Each page is a query of its own, so the embedded database serves uploads in between. */
-const rows_per_page = 1000;
+const rows_per_page = 500;
 
 // prettier-ignore
 const columns = [

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { parse } from "csv-parse/sync";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
+import { logAsCsv } from "@/server/reports/csv";
+
 import { atMinute, writeAfter } from "../support/card-writes";
 import { newLedger, type Upload } from "../support/ledger";
 import { startTestServer, type TestServer } from "../support/server";
@@ -89,6 +91,22 @@ describe("the log", () => {
       topups_minor: sum("topups_minor"),
     });
     expect(sum("sales_minor")).toBe(3 * 398 * 25);
+  });
+
+  it("takes uploads while an export is half read", async () => {
+    const fest = await newLedger(server);
+    const writes = [(await fest.loadCard()).topup];
+    while (writes.length <= 500) writes.push(fest.after(writes.at(-1)!, "payment", -1));
+    await fest.push(...writes.slice(1));
+
+    const chunks: string[] = [];
+    for await (const chunk of logAsCsv(server.db, { event_id: fest.event_id })) {
+      chunks.push(chunk);
+      if (chunks.length === 2) await fest.push(fest.after(writes[500], "payment", -1));
+    }
+    expect(chunks).toHaveLength(3);
+    expect(parse(chunks.join(""), { bom: true, columns: true })).toHaveLength(501);
+    expect((await fest.dashboard()).sales_count).toBe(501);
   });
 });
 

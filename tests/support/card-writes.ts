@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { linkMark, markOf } from "@/shared/mark";
 import type { Entry } from "@/shared/reconcile/chain";
