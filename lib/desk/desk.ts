@@ -82,8 +82,8 @@ export function createDesk(core: Core, cards: Cards, tapper: Tapper): Desk {
           throw failure;
         }
       }),
-    block: (uid) => accounts.act("blockCard", { uid }),
-    unblock: (uid) => accounts.act("unblockCard", { uid }),
+    block: accounts.block,
+    unblock: accounts.unblock,
     refundWithoutCard: accounts.refundWithoutCard,
   };
 }

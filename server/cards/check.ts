@@ -8,6 +8,8 @@ import type { Context } from "../http/handler";
 import { applyAction, deedsOf, linkedCard, openFiles } from "./card-files";
 import { newAction } from "./take-action";
 
+const behind_its_records = "This card is behind its records, so it was copied or rolled back";
+
 function requireReversible(chain: Chain, topup_id: string, seen: Sighting): void {
   const writes = [...chain.values()].flat().filter(({ unconfirmed }) => !unconfirmed);
   const topup = writes.find(({ id, type }) => id === topup_id && type === "topup");
@@ -22,7 +24,7 @@ function requireReversible(chain: Chain, topup_id: string, seen: Sighting): void
 
 export async function checkCard(context: Context<"checkCard">): Promise<DeskCheckReply> {
   const { db, clock, input } = context;
-  const { card_seq, mark, balance_minor, override, reverses_id } = input;
+  const { card_seq, mark, balance_minor, override, reverses_id, block_copy } = input;
   const seen = { card_seq, mark, balance_minor };
 
   const reply = await db.transaction(async (tx): Promise<DeskCheckReply | null> => {
@@ -30,6 +32,7 @@ export async function checkCard(context: Context<"checkCard">): Promise<DeskChec
     const { account, entries } = file;
     linkedCard(account);
     if (isCopy(chainOf(entries), seen) && !isForgiven(deedsOf(file), seen)) {
+      if (!block_copy) throw conflict(behind_its_records, "copied");
       await applyAction(
         tx,
         [file],
@@ -47,10 +50,6 @@ export async function checkCard(context: Context<"checkCard">): Promise<DeskChec
     return { card, payable_minor: payable ? card.owed_minor : 0 };
   });
   // Thrown after the commit, so that the block stays.
-  if (!reply)
-    throw conflict(
-      "This card is behind its records, so it was copied or rolled back. It is now blocked",
-      "copied",
-    );
+  if (!reply) throw conflict(`${behind_its_records}. It is now blocked`, "copied");
   return reply;
 }

@@ -111,6 +111,8 @@ export const deskCheckRequest = eventScope.extend({
   override: z.boolean().default(false),
   /** A top-up to be reversed; refused with 409 if it has been, or if a missing record might have. */
   reverses_id: orNull(id),
+  /** Whether a card that is refused as a copy is blocked too. A request that arrives late makes any card look like one. */
+  block_copy: z.boolean().default(true),
 });
 export type DeskCheckRequest = z.input<typeof deskCheckRequest>;
 
