@@ -8,6 +8,7 @@ import { present, type Interruption } from "@/lib/emulator/present";
 import { assemblePhone, type Phone } from "@/lib/phone";
 import type { TapState } from "@/lib/tap/tap-state";
 import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
+import type { Platform } from "@/scripts/rig/memory-storage";
 import { tap, walkAway } from "@/scripts/rig/operator";
 import { seededRandom } from "@/scripts/rig/seeded-random";
 import type { Membership } from "@/shared/schemas/events";
@@ -21,17 +22,23 @@ let handsets_made = 0;
 export class Handset {
   phone!: Phone;
   reader = createEmulatedReader();
-  readonly ports: FakePorts = fakePorts({ seed: 1000 + handsets_made++ });
+  readonly ports: FakePorts;
 
-  private constructor(private readonly server: Reachable) {}
+  private constructor(
+    private readonly server: Reachable,
+    platform?: Platform,
+  ) {
+    this.ports = fakePorts({ seed: 1000 + handsets_made++, platform });
+  }
 
   /** Signed in and at work; a vendor has a shift open. */
   static async open(
     server: Reachable,
     email: string,
     { event_id, role, stall_id }: Pick<Membership, "event_id" | "role" | "stall_id">,
+    platform?: Platform,
   ) {
-    const handset = new Handset(server);
+    const handset = new Handset(server, platform);
     const { session, shifts } = await handset.restart();
     await session.requestCode(email);
     await session.verifyCode(email, await server.codeFor(email));
@@ -45,8 +52,8 @@ export class Handset {
     return Handset.open(server, admin.user.email, { event_id: event.id, role: "admin", stall_id: null });
   }
 
-  static till(server: Reachable, { vendor }: Pick<Festival, "vendor">) {
-    return Handset.open(server, vendor.user.email, vendor.membership);
+  static till(server: Reachable, { vendor }: Pick<Festival, "vendor">, platform?: Platform) {
+    return Handset.open(server, vendor.user.email, vendor.membership, platform);
   }
 
   async restart() {

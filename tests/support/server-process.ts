@@ -11,6 +11,7 @@ export interface Ended {
 }
 
 export interface ServerProcess extends Reachable {
+  pid: number;
   ended: Promise<Ended>;
   stop(signal?: NodeJS.Signals): Promise<Ended>;
 }
@@ -20,7 +21,8 @@ export const fromSource = [process.execPath, "--import", "tsx", resolve("server/
 
 function launch([program, ...args]: string[], settings: Record<string, string>, cwd?: string) {
   // Only the settings given, so that a developer's own database or mail server is never touched.
-  const child = spawn(program, args, { cwd, env: { PATH: process.env.PATH, PORT: "0", ...settings } });
+  const env: Partial<NodeJS.ProcessEnv> = { PATH: process.env.PATH, PORT: "0", ...settings };
+  const child = spawn(program, args, { cwd, env: env as NodeJS.ProcessEnv });
   const output = { stdout: "", stderr: "" };
   child.stdout.on("data", (text) => (output.stdout += text));
   child.stderr.on("data", (text) => (output.stderr += text));
@@ -59,6 +61,7 @@ export async function startServerProcess(
   return {
     url: await nextPrinted(/running at (\S+)\n/),
     codeFor: (email) => nextPrinted(new RegExp(`${email}: (\\d{6})\n`)),
+    pid: child.pid!,
     ended,
     stop(signal = "SIGTERM") {
       child.kill(signal);
