@@ -1,8 +1,8 @@
 import type { Entry } from "@/lib/outbox/entries";
 import type { Outbox, OutboxState } from "@/lib/outbox/outbox";
 import type { DeskAction } from "@/shared/schemas/cards";
-import type { TransactionType } from "@/shared/schemas/transactions";
 
+import { typeNames } from "../transactions/describe";
 import type { IconName } from "../ui/icon";
 
 export type QueueLine =
@@ -40,14 +40,6 @@ interface Description {
   at: string;
   amount_minor?: number;
 }
-
-const typeNames: Record<TransactionType, string> = {
-  payment: "Payment",
-  topup: "Top-up",
-  refund: "Refund",
-  carry_over: "Carry-over",
-  adjustment: "Adjustment",
-};
 
 const actionNames: Record<DeskAction["kind"], string> = {
   link: "Card linked",

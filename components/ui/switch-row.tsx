@@ -5,7 +5,7 @@ import { cn } from "./cn";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   hint?: string;
   value: boolean;

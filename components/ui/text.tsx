@@ -19,7 +19,7 @@ const variants = {
 /** Type that is large already grows less with the phone's text size, and not at all with a browser's. */
 const maxGrowth: Partial<Record<keyof typeof variants, number>> = { display: 1.1, figure: 1.2, title: 1.2 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   /** Muted for a caption, else the foreground. */
   tone?: Ink;

@@ -46,6 +46,7 @@ it("names each field at fault in a new event, and asks before what was typed is 
   await phone.press("Create event");
   await phone.see("Name must not be empty");
   await phone.see("Start date must be a whole date");
+  await phone.field("Name").and(phone.page.locator(":focus")).waitFor();
 
   await phone.fill("Name", "Harbour Nights");
   await phone.fill("Start date", "2027-07-04");

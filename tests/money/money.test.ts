@@ -1,5 +1,5 @@
 import { codes } from "currency-codes";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { limits } from "@/shared/limits";

@@ -1,5 +1,5 @@
-import { useField, useFormikContext } from "formik";
-import type { ReactNode } from "react";
+import { type FormikValues, useField, useFormikContext } from "formik";
+import { type ReactNode, type RefObject, useEffect, useRef } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "@/hooks/use-colors";
@@ -11,7 +11,7 @@ import { DateInput } from "./date-input";
 import { FieldFrame, type FrameProps, inputClass } from "./field-frame";
 import { Select } from "./select";
 
-export interface FieldProps extends Omit<FrameProps, "error"> {
+interface FieldProps extends Omit<FrameProps, "error"> {
   name: string;
 }
 
@@ -36,15 +36,30 @@ export function useBinding<Value>({ name, label, hint }: FieldProps): Binding<Va
   };
 }
 
+/** A refused submit moves to the first field at fault, which may have scrolled out of view. */
+function useFocusOnFault(name: string): RefObject<TextInput | null> {
+  const input = useRef<TextInput>(null);
+  const { errors, values, submitCount, isSubmitting } = useFormikContext<FormikValues>();
+  const answered = useRef(submitCount);
+  useEffect(() => {
+    if (isSubmitting || answered.current === submitCount) return;
+    answered.current = submitCount;
+    if (Object.keys(values).find((field) => field in errors) === name) input.current?.focus();
+  }, [errors, isSubmitting, name, submitCount, values]);
+  return input;
+}
+
 export type TextFieldProps = FieldProps & Omit<TextInputProps, "value" | "onChangeText">;
 
 export function TextField({ name, label, hint, className, ...input }: TextFieldProps): ReactNode {
   const colors = useColors();
+  const ref = useFocusOnFault(name);
   const { submitForm } = useFormikContext();
   const { value, onChange, ...frame } = useBinding<string>({ name, label, hint });
   return (
     <FieldFrame {...frame}>
       <TextInput
+        ref={ref}
         aria-label={label}
         aria-invalid={Boolean(frame.error)}
         value={value}

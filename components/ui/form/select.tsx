@@ -11,7 +11,7 @@ import { Sheet } from "../sheet";
 import { FieldFrame, type FrameProps, inputClass } from "./field-frame";
 import { Opener } from "./opener";
 
-export interface SelectProps<Value extends string> extends FrameProps {
+interface SelectProps<Value extends string> extends FrameProps {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
