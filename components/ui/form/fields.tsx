@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "@/hooks/use-colors";
 
-import { Chips, type Option } from "../chips";
+import type { Option } from "../chips";
 import { cn } from "../cn";
 import { SwitchRow } from "../switch-row";
 import { DateInput } from "./date-input";
@@ -93,16 +93,6 @@ export function PickerField({
   ...field
 }: ChoiceProps & { disabled?: boolean }): ReactNode {
   return <Select {...useBinding<string>(field)} options={options} disabled={disabled} />;
-}
-
-/** For two to four choices, which are quicker in view than in a picker. */
-export function ChipsField({ options, ...field }: ChoiceProps): ReactNode {
-  const { value, onChange, ...frame } = useBinding<string>(field);
-  return (
-    <FieldFrame {...frame}>
-      <Chips wrap label={field.label} options={options} value={value} onChange={onChange} />
-    </FieldFrame>
-  );
 }
 
 export function DateField(field: FieldProps): ReactNode {
