@@ -2,8 +2,8 @@
 // Only the first two need a build.
 import { execFileSync } from "node:child_process";
 
-const { npm_command, npm_config_local_prefix } = process.env;
-const installingHere = npm_command !== "pack" && npm_config_local_prefix === process.cwd();
+const installingHere =
+  process.env.npm_command !== "pack" && process.env.npm_config_local_prefix === process.cwd();
 
 if (!installingHere) {
   for (const step of ["install", "build-web", "build-server"]) {

@@ -16,17 +16,17 @@ const socketName = "server.sock";
 /** A socket's path holds about 100 bytes, so a deep folder is reached through a short link. */
 async function atSocket<Result>(
   data_dir: string,
-  use: (address: string) => Promise<Result>,
+  open: (address: string) => Promise<Result>,
 ): Promise<Result> {
   const real_dir = await realpath(data_dir);
   if (process.platform === "win32") {
-    return use(`\\\\.\\pipe\\tapline-${createHash("sha256").update(real_dir).digest("hex")}`);
+    return open(`\\\\.\\pipe\\tapline-${createHash("sha256").update(real_dir).digest("hex")}`);
   }
   const address = join(real_dir, socketName);
-  if (Buffer.byteLength(address) < 100) return use(address);
+  if (Buffer.byteLength(address) < 100) return open(address);
   const link_dir = await mkdtemp(join(tmpdir(), "tapline-"));
   await symlink(real_dir, join(link_dir, "data"));
-  return use(join(link_dir, "data", socketName)).finally(() => rm(link_dir, { recursive: true }));
+  return open(join(link_dir, "data", socketName)).finally(() => rm(link_dir, { recursive: true }));
 }
 
 /** A connection to the process that has the folder, or null if none does. */
