@@ -78,7 +78,7 @@ export function CardActions({ card, taps }: { card: CardAccount; taps: DeskTaps 
             className={share}
           />
         )}
-        {in_use && !closed && (
+        {in_use && (
           <TapButton
             variant="secondary"
             label="Replace"

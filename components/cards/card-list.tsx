@@ -7,7 +7,6 @@ import { useOnline, usePhone } from "@/hooks/use-phone";
 import { useDeskTaps } from "@/hooks/use-desk-taps";
 import { useSettled } from "@/hooks/use-settled";
 
-import { TapButton } from "../desk/tap-button";
 import { LastUpdated } from "../organise/last-updated";
 import { TabActions } from "../organise/tab-actions";
 import { Button } from "../ui/button";
@@ -33,7 +32,13 @@ export function CardList(): ReactNode {
       actions={<TabActions />}
       footer={
         <View className="flex-row gap-2">
-          <TapButton variant="secondary" label="Scan card" onPress={scan} className="flex-1" />
+          <Button
+            variant="secondary"
+            label="Scan card"
+            needsConnection={!online}
+            onPress={scan}
+            className="flex-1"
+          />
           <Button
             label="Link card"
             needsConnection={!online}

@@ -9,11 +9,13 @@ import type { TopUp } from "@/lib/desk/card-money";
 
 import { EventStatusBanner } from "../organise/event-status";
 import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { Form, SubmitButton } from "../ui/form/form";
 import { Screen, type ScreenProps } from "../ui/screen";
 import { LastCard } from "./last-card";
 import { ReaderNotice } from "./reader-notice";
+import { TapButton } from "./tap-button";
 import { WithheldNotice } from "./withheld-notice";
 
 type Fields = Record<string, string>;
@@ -37,13 +39,19 @@ export function GuestForm<Wanted extends TopUp>(props: GuestFormProps<Wanted>): 
   const gate = useTapGate();
   const disabled = closed || gate.disabled || gate.needsConnection;
   const [unpaid, setUnpaid] = useState<Wanted | null>(null);
+  const [taken, setTaken] = useState<Wanted | null>(null);
   const [next, setNext] = useState<Fields | null>(null);
 
-  const serve = (wanted: Wanted): void =>
+  function serve(wanted: Wanted): void {
+    setTaken(wanted.amount_minor > 0 ? wanted : null);
     taps.start(
       () => job(wanted),
-      () => setNext({ ...blank, method: wanted.method }),
+      () => {
+        setTaken(null);
+        setNext({ ...blank, method: wanted.method });
+      },
     );
+  }
 
   return (
     <Form
@@ -66,6 +74,19 @@ export function GuestForm<Wanted extends TopUp>(props: GuestFormProps<Wanted>): 
           />
         )}
         {closed ? <EventStatusBanner /> : <ReaderNotice />}
+        {taken && (
+          <Banner
+            tone="warning"
+            title={`${money(taken.amount_minor)} was paid, and no top-up is recorded`}
+            message="Try again without taking the money twice, or give it back."
+            action={
+              <>
+                <TapButton size="small" label="Tap again" onPress={() => serve(taken)} />
+                <Button size="small" variant="secondary" label="Dismiss" onPress={() => setTaken(null)} />
+              </>
+            }
+          />
+        )}
         <WithheldNotice taps={taps} />
         {children(disabled)}
         <LastCard title={lastTitle} taps={taps} />

@@ -29,7 +29,7 @@ export function EventMenu(): ReactNode {
         icon="scale-balance"
         tone={open_findings > 0 ? "warning" : "primary"}
         title="Reconciliation"
-        subtitle="The books, the tills, and cards that need a look"
+        subtitle="The books, the tills and conflicts"
         onPress={() => router.push("/desk/reconciliation")}
       >
         {open_findings > 0 && <Badge tone="warning" label={`${counted(open_findings, "card")} to review`} />}

@@ -6,6 +6,7 @@ import { type Books, unexplainedCause } from "@/shared/schemas/reports";
 
 import { Badge } from "../ui/badge";
 import { Card, Fact } from "../ui/card";
+import { Text } from "../ui/text";
 import { findingLooks } from "./finding-words";
 
 /** The event's money as one sum. */
@@ -38,6 +39,9 @@ export function BooksSum({ books }: { books: Books }): ReactNode {
               value={money(books.unexplained_by_cause[cause])}
             />
           ))}
+          {causes.some((cause) => books.unexplained_by_cause[cause] < 0) && (
+            <Text variant="caption">With a minus, the lines above count more money than was paid in.</Text>
+          )}
         </View>
       )}
     </Card>

@@ -30,7 +30,7 @@ export function Chain({ card_uid, header }: { card_uid: string; header: ReactNod
     balance_before,
     balance_after,
   }: Pick<Missing, "balance_before" | "balance_after">): string =>
-    `${money(balance_before)} → ${money(balance_after)}`;
+    `${money(balance_before)}\u00a0→\u00a0${money(balance_after)}`;
 
   function missingRow(missing: Missing): ReactNode {
     const { from_seq, to_seq } = missing;

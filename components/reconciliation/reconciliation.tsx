@@ -104,7 +104,10 @@ function FindingRow({ finding: { card_uid, card, kinds, review } }: { finding: F
           tone={findingLooks[found.kind].tone}
           label={dotted(
             explain(found, money).name,
-            found.amount_minor !== 0 && money(Math.abs(found.amount_minor)),
+            // What a gap leaves unexplained is not the amount of its missing records.
+            found.kind !== "waiting_for_till" &&
+              found.amount_minor !== 0 &&
+              money(Math.abs(found.amount_minor)),
           )}
         />
       ))}

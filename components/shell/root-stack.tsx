@@ -35,7 +35,7 @@ export function RootStack(): ReactNode {
           </Stack.Protected>
           <Stack.Protected guard={role === "admin"}>
             <Stack.Screen name="admin" />
-            <Stack.Screen name="desk" options={modal} />
+            <Stack.Screen name="desk" />
           </Stack.Protected>
           <Stack.Protected guard={role === "vendor"}>
             <Stack.Screen name="vendor" />

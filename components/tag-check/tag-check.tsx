@@ -63,7 +63,13 @@ export function TagCheckScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Tag check" leave="back" width="form" actions={<PracticeButton />} footer={footer}>
+    <Screen
+      title="Tag check"
+      leave="back"
+      width="form"
+      actions={!running && <PracticeButton />}
+      footer={footer}
+    >
       <ReaderNotice />
       {stage === "idle" && (
         <EmptyState

@@ -62,9 +62,10 @@ const icons: Record<TransactionType, IconName> = {
 /** An adjustment is named for what it did. */
 export function titleOf(record: Transaction): string {
   const { type, card_seq, amount_minor, settles_minor } = record;
+  if (record.status === "declined") return `Declined ${typeNames[type].toLowerCase()}`;
   if (type === "refund" && card_seq === null) return "Refund without the card";
   if (type === "topup" && amount_minor === settles_minor) return "Owed money put on the card";
-  if (type !== "adjustment" || record.status === "declined") return typeNames[type];
+  if (type !== "adjustment") return typeNames[type];
   if (record.proven) return "Interrupted tap";
   if (record.reverses_id) return isUndo(record) ? "Sale undone" : "Top-up reversed";
   if (card_seq === null) return "Card replaced";

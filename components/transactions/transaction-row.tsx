@@ -36,11 +36,9 @@ export function TransactionRow({ record, about, numbered, onPress }: Transaction
       valueTone={status === "declined" ? "muted" : amount_minor > 0 ? "success" : "foreground"}
       onPress={onPress}
     >
-      {(status !== "approved" || after_removal) && (
+      {(decline_reason || conflict_reason || after_removal) && (
         <>
-          {status === "declined" && (
-            <Badge icon="close-circle-outline" label={dotted("Declined", decline_reason)} />
-          )}
+          {decline_reason && <Badge icon="close-circle-outline" label={decline_reason} />}
           {conflict_reason && (
             <Badge tone="warning" icon="alert-outline" label={conflictWords[conflict_reason].name} />
           )}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useMoney } from "@/hooks/use-money";
 import type { Transaction } from "@/shared/schemas/transactions";
 
+import { ReaderNotice } from "../desk/reader-notice";
 import { ReverseDialog } from "../desk/reverse-dialog";
 import { TapButton } from "../desk/tap-button";
 import { Banner } from "../ui/banner";
@@ -89,6 +90,7 @@ export function TransactionSheet({ record, leadsToCard = true, onClose }: Transa
           message={conflictWords[conflict_reason].meaning}
         />
       )}
+      {reversible && <ReaderNotice />}
       {record.proven && (
         <Banner
           title="Not a sale"

@@ -106,13 +106,16 @@ function Sparkline({ points }: { points: readonly number[] }): ReactNode {
   );
 }
 
-/** Two across on a phone, four on a tablet. The narrowest phones get one. */
+/** Two across on a phone, where the first of an odd number gets a row to itself. A tablet fits as many as it can. */
 export function FigureGrid({ children }: { children: ReactNode }): ReactNode {
-  const share = useIsTablet() ? "basis-[22%]" : "basis-[47%]";
+  const tablet = useIsTablet();
+  const cards = Children.toArray(children);
+  const share = (index: number): string =>
+    index === 0 && cards.length % 2 === 1 ? "basis-full" : "basis-[47%]";
   return (
     <View className="flex-row flex-wrap gap-3">
-      {Children.toArray(children).map((card, index) => (
-        <View key={index} className={cn("min-w-[150px] grow", share)}>
+      {cards.map((card, index) => (
+        <View key={index} className={cn("min-w-[150px] grow", tablet ? "basis-[18%]" : share(index))}>
           {card}
         </View>
       ))}

@@ -64,7 +64,8 @@ export function PagedList<Page, Item>({
   const refresh = useAction(() => query.refetch({ throwOnError: true }), toastError);
 
   function fetchMore(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+      void query.fetchNextPage();
   }
 
   const more = query.isFetchingNextPage ? (

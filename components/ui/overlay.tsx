@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFrontLayer } from "@/hooks/use-front-layer";
 
 import { cn } from "./cn";
+import { DoublePressShield } from "./double-press-shield";
 import { ThemeScope } from "./theme-provider";
 import { ToastHost } from "./toast";
 
@@ -41,6 +42,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
             {children}
             {inFront && <ToastHost />}
+            <DoublePressShield />
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>

@@ -30,7 +30,7 @@ export function SearchBar({ label, value, onChangeText }: SearchBarProps): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-foreground web:outline-none"
+        className="min-h-12 min-w-0 flex-1 px-2 text-[1rem] text-foreground web:outline-none web:placeholder:text-muted"
       />
       {value !== "" && (
         <IconButton
