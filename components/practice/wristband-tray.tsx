@@ -28,7 +28,7 @@ export function WristbandTray(): ReactNode {
     <Card className="gap-2 p-3">
       <View className="-my-2 flex-row items-center justify-between gap-2">
         <Text variant="label" tone="muted">
-          Touch a wristband to tap it
+          Touch a wristband
         </Text>
         <Button
           variant="quiet"
@@ -75,7 +75,7 @@ function Bands({ wristbands, foreign }: { wristbands: Wristbands; foreign?: bool
           disabled={!listening}
           onPress={() => tray.tap(uid).catch(toastError)}
           className={cn(
-            "max-w-full grow basis-[40%] flex-row items-center gap-2 rounded-full py-1 pl-2 pr-3",
+            "min-w-[40%] max-w-full grow flex-row items-center gap-2 rounded-3xl py-1 pl-2 pr-3",
             foreign || !listening ? "bg-muted-soft" : "bg-info-soft",
           )}
         >

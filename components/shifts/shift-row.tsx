@@ -6,7 +6,8 @@ import { counted, dotted } from "../organise/words";
 import { Badge } from "../ui/badge";
 import { Button } from "../ui/button";
 import { ListRow } from "../ui/list-row";
-import { shiftHours, ShiftSheet, type SummedShift } from "./shift-summary";
+import { Sheet } from "../ui/sheet";
+import { ShiftFigures, shiftHours, type SummedShift } from "./shift-summary";
 
 interface ShiftRowProps {
   shift: SummedShift;
@@ -37,7 +38,15 @@ export function ShiftRow({ shift, onOpenLog }: ShiftRowProps): ReactNode {
       >
         {!shift.closed_at && <Badge label="Open" tone="success" />}
       </ListRow>
-      {open && <ShiftSheet title="Shift summary" shift={shift} footer={log} onClose={() => setOpen(false)} />}
+      <Sheet
+        visible={open}
+        title="Shift summary"
+        subtitle={dotted(shiftHours(shift), shift.vendor_email)}
+        footer={log}
+        onClose={() => setOpen(false)}
+      >
+        <ShiftFigures shift={shift} />
+      </Sheet>
     </>
   );
 }

@@ -12,10 +12,11 @@ import { Section } from "../ui/card";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { List } from "../ui/list";
 import { Screen } from "../ui/screen";
-import { EmptyState, LoadingState } from "../ui/states";
+import { LoadingState } from "../ui/states";
+import { Text } from "../ui/text";
 import { OpenShiftForm } from "./open-shift-form";
 import { ShiftRow } from "./shift-row";
-import { ShiftFigures, shiftHours, ShiftSheet } from "./shift-summary";
+import { ShiftFigures, shiftHours } from "./shift-summary";
 
 export function ShiftScreen(): ReactNode {
   const { shifts } = usePhone();
@@ -33,7 +34,7 @@ export function ShiftScreen(): ReactNode {
       scroll={false}
       footer={open ? close : <OpenShiftForm />}
     >
-      {focused && <StallShifts />}
+      {focused && <StallShifts closed={open ? null : closed} />}
       <ConfirmDialog
         visible={asking}
         title="Close this shift?"
@@ -49,12 +50,15 @@ export function ShiftScreen(): ReactNode {
   );
 }
 
-function StallShifts(): ReactNode {
+/** `closed` is the shift that was just closed here. Its summary stays until another opens. */
+function StallShifts({ closed }: { closed: LocalShift | null }): ReactNode {
   const { event, stall } = useWorkplace();
   const { current, others, query } = useStallShifts(event.id, stall!.id);
+  const shown = current ?? closed;
   const header = (
     <>
-      {current && <ShiftFigures shift={current} />}
+      {closed && <Banner tone="success" title="Shift closed" message={shiftHours(closed)} />}
+      {shown && <ShiftFigures shift={shown} />}
       <Section title="Past shifts" />
       {query.isError && !query.data && (
         <Banner
@@ -66,14 +70,7 @@ function StallShifts(): ReactNode {
       )}
     </>
   );
-  const none = (
-    <EmptyState
-      icon="history"
-      tone="muted"
-      title="No past shifts"
-      message="A shift is listed here once it is closed."
-    />
-  );
+  const none = <Text tone="muted">A shift is listed here once it is closed.</Text>;
   const more = (
     <Button
       variant="secondary"

@@ -5,10 +5,8 @@ import { useMoney } from "@/hooks/use-money";
 import type { LocalShift } from "@/lib/till/shifts";
 import type { Shift } from "@/shared/schemas/stall-work";
 
-import { dotted } from "../organise/words";
 import { Card, Fact, Section } from "../ui/card";
 import { FigureCard, FigureGrid } from "../ui/figure-card";
-import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 
 /** The phone's own summary, or the server's, which also names the vendor. */
@@ -20,21 +18,6 @@ export function shiftHours({ opened_at, closed_at }: Shift): string {
   const from = format(opened_at, "HH:mm");
   if (!closed_at) return `${day}, from ${from}`;
   return `${day}, ${from}–${format(closed_at, isSameDay(opened_at, closed_at) ? "HH:mm" : "EEE HH:mm")}`;
-}
-
-interface ShiftSheetProps {
-  title: string;
-  shift: SummedShift;
-  footer?: ReactNode;
-  onClose(): void;
-}
-
-export function ShiftSheet({ shift, ...sheet }: ShiftSheetProps): ReactNode {
-  return (
-    <Sheet {...sheet} subtitle={dotted(shiftHours(shift), shift.vendor_email)}>
-      <ShiftFigures shift={shift} />
-    </Sheet>
-  );
 }
 
 export function ShiftFigures({ shift }: { shift: SummedShift }): ReactNode {

@@ -24,6 +24,14 @@ export interface VerdictWords {
 const return_ms = 2000;
 const quick_return_ms = 1000;
 
+const payUnlessPaid = "Hand the money back, unless you already have.";
+
+const afterRestart: Partial<Record<JobKind, string>> = {
+  charge: "Hand over the goods, unless you already have.",
+  refund: payUnlessPaid,
+  reverse: payUnlessPaid,
+};
+
 export function verdictWords(state: VerdictState, money: Money): VerdictWords {
   if (state.stage === "declined") return declined(state.decline, money);
   if (state.stage === "abandoned") {
@@ -32,7 +40,8 @@ export function verdictWords(state: VerdictState, money: Money): VerdictWords {
   }
   const words = withDeskFacts(done(state.job.kind, state.result, money), state.result, money);
   if (!state.recovered) return words;
-  const message = "The app closed just after this went through. It is recorded, so don't do it again.";
+  const advice = afterRestart[state.job.kind] ?? "Don't do it again.";
+  const message = `The app closed just after this went through, and it is recorded. ${advice}`;
   return { ...words, message, return_ms: undefined };
 }
 
@@ -120,7 +129,7 @@ const owedIfTaken = "If it was, the desk pays the guest at their next top-up or 
 const abandoned: Partial<Record<JobKind, Warning>> = {
   charge: [
     "Not paid",
-    `Keep the goods. No sale is recorded, but the money may have been taken off the card. ${owedIfTaken}`,
+    "Keep the goods. No sale is recorded, but the money may have left the card. Put it back with one more tap. If the guest has gone, the desk repays them later.",
   ],
   undo: [
     "Undo not confirmed",

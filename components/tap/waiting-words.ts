@@ -27,11 +27,11 @@ export const jobNames: Record<JobKind, string> = {
   restore: "Cancelling",
 };
 
-const anyCard = "Hold it against the phone until it vibrates.";
+const anyCard = "Hold it still against the phone.";
 
 const whichCard: Partial<Record<JobKind, string>> = {
   undo: "Use the card that paid for the last sale.",
-  link: "Hold the new card against the phone until it vibrates.",
+  link: "Hold the new card still against the phone.",
   reverse: "Use the card that was topped up.",
   replace: "Use the blank card that takes the old one's place.",
 };

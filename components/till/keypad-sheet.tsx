@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { useIsShort } from "@/hooks/use-is-short";
 import { usePhone, useWorkplace } from "@/hooks/use-phone";
 import { vibrate } from "@/lib/platform/feedback";
 import { decimalsOf } from "@/shared/currency";
@@ -8,6 +9,8 @@ import { limits } from "@/shared/limits";
 import { currencySymbol, formatMoney } from "@/shared/money";
 
 import { Button } from "../ui/button";
+import { cardClass } from "../ui/card";
+import { cn } from "../ui/cn";
 import { amountText } from "../ui/form/amount-field";
 import { Icon } from "../ui/icon";
 import { Sheet } from "../ui/sheet";
@@ -22,6 +25,7 @@ export function KeypadSheet({ onClose }: { onClose(): void }): ReactNode {
   const { basket } = usePhone();
   const { currency } = useWorkplace().event;
   const decimals = decimalsOf(currency);
+  const short = useIsShort();
   const [typed, setTyped] = useState("");
   const { data: amount_minor, error } = amountText(currency, {
     max_minor: limits.charge_max_minor,
@@ -67,7 +71,7 @@ export function KeypadSheet({ onClose }: { onClose(): void }): ReactNode {
                 key={key}
                 aria-label={spokenKeys[key] ?? key}
                 onPress={() => press(key)}
-                className="min-h-[72px] flex-1 items-center justify-center rounded-2xl border border-border bg-surface"
+                className={cn(cardClass, "flex-1 items-center justify-center", !short && "min-h-[72px]")}
               >
                 {key === "back" ? (
                   <Icon name="backspace-outline" size={28} />

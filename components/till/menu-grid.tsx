@@ -11,7 +11,6 @@ import { EmptyState } from "../ui/states";
 import { categoryTone } from "./category-tone";
 import { categoriesOf, columnsIn, type GridRow, rowsOf, tile_gap_dp } from "./grid-layout";
 import { MenuTile } from "./menu-tile";
-import { TillNotices } from "./till-notices";
 
 /** About a screenful. A shorter menu is quicker without the category chips. */
 const short_menu_items = 12;
@@ -19,7 +18,8 @@ const short_menu_items = 12;
 /** No category is named with a space, since names are trimmed. */
 const every_category = " ";
 
-export function MenuGrid({ width_dp }: { width_dp: number }): ReactNode {
+/** `children` stand above the tiles, and scroll with them. */
+export function MenuGrid({ width_dp, children }: { width_dp: number; children: ReactNode }): ReactNode {
   const menu = useStore(usePhone().basket.state, (basket) => basket.menu);
   const columns = columnsIn(width_dp, useWindowDimensions().fontScale);
   const [chosen, setChosen] = useState(every_category);
@@ -61,7 +61,7 @@ export function MenuGrid({ width_dp }: { width_dp: number }): ReactNode {
         key={shown}
         data={rows}
         renderItem={renderRow}
-        ListHeaderComponent={TillNotices}
+        ListHeaderComponent={<>{children}</>}
         ListEmptyComponent={NoItems}
         contentContainerClassName="grow"
         initialNumToRender={9}

@@ -10,7 +10,7 @@ import { KeypadSheet } from "./keypad-sheet";
 const tool = {
   variant: "secondary",
   size: "small",
-  className: "flex-auto flex-wrap gap-x-1.5 gap-y-0 px-1.5",
+  className: "flex-auto flex-wrap content-center gap-x-1.5 gap-y-0 px-1.5",
 } as const;
 
 /** Above the grid, so that Clear is as far from Charge as the screen allows. */
@@ -19,7 +19,7 @@ export function TillTools(): ReactNode {
   const empty = useStore(basket.state, ({ lines }) => lines.length === 0);
   const [keypadOpen, setKeypadOpen] = useState(false);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row gap-2 pb-2">
       <Button
         {...tool}
         icon="dialpad"

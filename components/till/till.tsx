@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
+import { useIsShort } from "@/hooks/use-is-short";
 import { useIsTablet } from "@/hooks/use-is-tablet";
 import { usePhone } from "@/hooks/use-phone";
 
@@ -12,6 +13,7 @@ import { ChargeButton } from "./charge-button";
 import { LastSale } from "./last-sale";
 import { MenuGrid } from "./menu-grid";
 import { TillHeader } from "./till-header";
+import { TillNotices } from "./till-notices";
 import { TillTools } from "./till-tools";
 
 const margins_dp = 32;
@@ -22,13 +24,18 @@ const panel_gap_dp = 16;
 export function Till(): ReactNode {
   const room_dp = useWindowDimensions().width - margins_dp;
   const tablet = useIsTablet();
+  const short = useIsShort();
   return (
     <Screen width="full" scroll={false} contentClassName="gap-0 pt-0" footer={!tablet && <Checkout folded />}>
       <TillHeader />
       <View className="flex-1 flex-row" style={{ gap: panel_gap_dp }}>
-        <View className="flex-1 gap-2">
-          <TillTools />
-          <MenuGrid width_dp={tablet ? room_dp - panel_dp - panel_gap_dp : room_dp} />
+        <View className="flex-1">
+          {!short && <TillTools />}
+          <MenuGrid width_dp={tablet ? room_dp - panel_dp - panel_gap_dp : room_dp}>
+            {/* On a short screen the tools scroll away, to leave the tiles some room. */}
+            {short && <TillTools />}
+            <TillNotices />
+          </MenuGrid>
         </View>
         {tablet && (
           <View className="gap-2 pb-3" style={{ width: panel_dp }}>

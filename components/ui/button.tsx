@@ -23,7 +23,7 @@ const variants = {
 const sizes = {
   small: { box: "px-3", text: "text-sm", icon: 18 },
   regular: { box: "min-h-[52px] px-4", text: "text-base", icon: 20 },
-  till: { box: "min-h-[72px] rounded-2xl px-5", text: "text-2xl font-bold", icon: 28 },
+  till: { box: "min-h-[72px] rounded-2xl px-5", text: "", icon: 28 },
 };
 
 const switchedOff = { box: "bg-muted-soft", ink: "muted" } as const;
@@ -63,7 +63,7 @@ export function Button({ size = "regular", icon, spokenLabel, className, ...prop
       {busy && <Spinner size={icon_size} tone={look.ink} />}
       {!busy && shownIcon && <Icon name={shownIcon} size={icon_size} tone={look.ink} />}
       <View className="shrink items-center">
-        <Text variant="row" tone={look.ink} className={cn("text-center", text)}>
+        <Text variant={size === "till" ? "title" : "row"} tone={look.ink} className={cn("text-center", text)}>
           {props.label}
         </Text>
         {props.needsConnection && <Text variant="caption">Needs connection</Text>}

@@ -13,7 +13,7 @@ export interface FrameProps {
 
 export function inputClass(error: string | undefined): string {
   return cn(
-    "min-h-[52px] rounded-xl border bg-surface px-3.5 text-[1rem] text-foreground",
+    "min-h-[52px] rounded-xl border bg-surface px-3.5 text-[1rem] text-foreground web:placeholder:text-muted",
     error ? "border-error" : "border-outline",
   );
 }
