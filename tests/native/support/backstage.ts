@@ -1,0 +1,22 @@
+import { Handset } from "../../support/handset";
+import { setUpFestival, startTestServer } from "../../support/server";
+
+/**
+ * Runs in a process of its own, since the real server can't run inside Jest's React Native. For each menu that it
+ * is sent, it sets up a real event, and answers with what a vendor's phone holds once its shift is open.
+ */
+
+const starting = startTestServer();
+
+process.on("message", async (menu: { name: string; price_minor: number; category: string }[]) => {
+  const server = await starting;
+  const festival = await setUpFestival(server);
+  const [desk, till] = [await Handset.desk(server, festival), await Handset.till(server, festival)];
+  const cards = [await desk.issue(5000), await desk.issue(500, "Guest C")].map((card) => card.save());
+  for (const item of menu) await till.phone.menu.add(item);
+  await desk.phone.sync.now();
+  await till.phone.sync.now();
+  process.send({ cards, stored: [...till.ports.storage.values], secrets: [...till.ports.secrets.values] });
+});
+
+process.on("disconnect", async () => (await starting).close());
