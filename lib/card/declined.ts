@@ -15,6 +15,17 @@ export class Declined extends Error {
   }
 }
 
+/** The card is behind a write that this phone has confirmed on it. */
+export class RolledBack extends Declined {
+  constructor(readonly seen: Slot) {
+    super(
+      "Card out of date",
+      "It is behind a change made on this phone. Only the desk can replace it.",
+      seen,
+    );
+  }
+}
+
 const blockWords: Record<BlockReason, [reason: string, advice: string]> = {
   blocked: ["Card blocked", "An organiser has blocked it. Only the desk can unblock it."],
   copied: ["Card blocked", "It may have been copied. Only the desk can unblock it."],

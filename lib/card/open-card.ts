@@ -15,7 +15,7 @@ import type { CardWrite } from "@/shared/schemas/transactions";
 import type { WriteJournal } from "../outbox/write-journal";
 import { readPages } from "../tags/commands";
 import type { Tag } from "../tags/reader";
-import { Declined } from "./declined";
+import { Declined, RolledBack } from "./declined";
 
 /** A card that has been read and checked, with the place for its next write. */
 export interface OpenCard {
@@ -36,13 +36,7 @@ const reads_before_unreadable = 8;
 /** Reads a card and chooses the base and the target. Throws `Declined` or `TagFailure`; changes nothing. */
 export async function openCard(tag: Tag, key: EventKey, journal: WriteJournal): Promise<OpenCard> {
   const { slots, index, slot: state } = await readState(tag, key);
-  if (state.seq < journal.confirmedSeq(key.event_id, tag.uid)) {
-    throw new Declined(
-      "Card out of date",
-      "It is behind a payment made on this phone. Send the guest to the desk.",
-      state,
-    );
-  }
+  if (state.seq < journal.confirmedSeq(key.event_id, tag.uid)) throw new RolledBack(state);
 
   const unconfirmed = journal.unconfirmedOn(key.event_id, tag.uid);
   const other: SlotIndex = index === 0 ? 1 : 0;

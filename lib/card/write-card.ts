@@ -44,10 +44,8 @@ export async function writeCard(
   const write = plan(card, change, attempt);
 
   await journal.begin(write).catch(() => {
-    throw new Declined(
-      "Phone storage is full",
-      "The card was not touched. Free some space, or use another phone.",
-    );
+    const fate = card.unsettled ? "The last try may have changed the card." : "The card was not touched.";
+    throw new Declined("Phone storage is full", `${fate} Free some space, or use another phone.`);
   });
 
   let may_have_landed = false;

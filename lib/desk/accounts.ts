@@ -1,12 +1,15 @@
+import type { EventKey, Slot } from "@/shared/card-format";
 import type { RouteRequest } from "@/shared/routes";
 import type { ActionReply, DeskCheckReply, DeskCheckRequest } from "@/shared/schemas/cards";
 import type { Method } from "@/shared/schemas/transactions";
 
 import { Refused } from "../api/errors";
 import type { Cards } from "../card/cards";
-import { declineBlocked } from "../card/declined";
+import { declineBlocked, RolledBack } from "../card/declined";
 import type { OpenCard } from "../card/open-card";
 import type { Core } from "../core-types";
+import { isWrite } from "../outbox/entries";
+import type { Tag } from "../tags/reader";
 import { createUnanswered } from "./unanswered";
 
 type ActionRoute = "linkCard" | "blockCard" | "unblockCard" | "refundWithoutCard" | "replaceCard" | "carryIn";
@@ -16,6 +19,8 @@ type Request<Name extends ActionRoute> = Omit<RouteRequest<Name>, "event_id"> & 
 export interface Accounts {
   /** Acts on an account of the workplace's event, and keeps the server's receipt. */
   act<Name extends ActionRoute>(name: Name, request: Request<Name>): Promise<ActionReply>;
+  /** Reads a card, and has one that is behind this phone's own writes blocked. */
+  open(tag: Tag, key?: EventKey): Promise<OpenCard>;
   /** The server's view of a card that is about to be written. Declines one that is behind its chain. */
   check(
     card: OpenCard,
@@ -30,9 +35,23 @@ export interface Accounts {
 export function createAccounts(core: Core, cards: Cards): Accounts {
   const unanswered = createUnanswered(core.ports);
 
-  /** Without this phone's own last writes, the server would answer from before them. */
-  async function sendOwnWrites(): Promise<void> {
-    if (core.outbox.state.getState().pending_transactions > 0) await core.sync.now();
+  function hasUnsentWrite(event_id: string, uid: string): boolean {
+    return [...core.outbox.entries()].some(
+      (entry) =>
+        isWrite(entry) &&
+        entry.event_id === event_id &&
+        entry.body.card_uid === uid &&
+        core.outbox.deliveryOf(entry).stage === "pending",
+    );
+  }
+
+  /** Without the card the records alone give the amount. A sync also sends again what a restore has lost. */
+  async function requireAllSent(event_id: string, uid: string): Promise<void> {
+    await core.sync.now();
+    if (!hasUnsentWrite(event_id, uid)) return;
+    throw new Error(
+      "This phone's last change to that card has not reached the server. Sync, then try again.",
+    );
   }
 
   function actOnce<Name extends ActionRoute>(name: Name, request: Request<Name>): Promise<ActionReply> {
@@ -48,7 +67,15 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
   }
 
   /** Null for a card that is behind its chain. */
-  function askAbout(request: RouteRequest<"checkCard">): Promise<DeskCheckReply | null> {
+  async function askAbout(
+    { event_id }: EventKey,
+    { uid }: Tag,
+    { seq: card_seq, mark, balance_minor }: Slot,
+    options: Partial<DeskCheckRequest>,
+  ): Promise<DeskCheckReply | null> {
+    // The server must not answer from before this phone's own writes, nor from before a block that a restore lost.
+    if (hasUnsentWrite(event_id, uid) || core.replica.blockReason(uid)) await core.sync.now();
+    const request = { ...options, event_id, uid, card_seq, mark, balance_minor };
     return core.api("checkCard", request).catch((failure: unknown) => {
       if (failure instanceof Refused && failure.code === "copied") return null;
       throw failure;
@@ -57,8 +84,8 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
 
   const accounts: Accounts = {
     async act(name, request) {
-      if (name === "refundWithoutCard" || name === "replaceCard") await sendOwnWrites();
       const { event_id } = cards.key();
+      if (name === "refundWithoutCard" || name === "replaceCard") await requireAllSent(event_id, request.uid);
       const { id, device_id, actor_user_id } = cards.attempt();
       const whole = { id, device_id, event_id, ...request } as RouteRequest<ActionRoute>;
       const reply = await core.api<ActionRoute>(name, whole);
@@ -69,15 +96,21 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
         .catch(() => undefined);
       return reply;
     },
+    async open(tag, key = cards.key()) {
+      try {
+        return await cards.open(tag, key);
+      } catch (failure) {
+        if (!(failure instanceof RolledBack)) throw failure;
+        const forgiven = await askAbout(key, tag, failure.seen, { block_copy: true });
+        throw forgiven ? failure : declineBlocked("copied", failure.seen);
+      }
+    },
     async check({ tag, key, base }, options) {
-      await sendOwnWrites();
-      const { seq: card_seq, mark, balance_minor } = base;
-      const request = { ...options, event_id: key.event_id, uid: tag.uid, card_seq, mark, balance_minor };
-      const checked = await askAbout({ ...request, block_copy: false });
+      const checked = await askAbout(key, tag, base, { ...options, block_copy: false });
       if (checked) return checked;
       // Only a card that is still here after that answer can't have been used elsewhere in the meantime.
       await cards.open(tag, key);
-      await askAbout({ ...request, block_copy: true });
+      await askAbout(key, tag, base, { block_copy: true });
       throw declineBlocked("copied", base);
     },
     block: (uid) => setBlocked("blockCard", uid),

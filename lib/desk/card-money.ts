@@ -73,7 +73,7 @@ export async function refund(
   { method, override }: Omit<TopUp, "amount_minor">,
 ): Promise<TapResult> {
   const checked = await accounts.check(card, { override });
-  // A card refunded in hand is empty, and may be owed more later. One refunded in its absence still shows its old balance.
+  // A card that was refunded in hand may turn out to be owed more.
   const owed_more =
     checked.card.block_reason === "refunded" && card.base.balance_minor === 0 && checked.payable_minor > 0;
   if (!owed_more) requireActive(card, checked);

@@ -45,7 +45,7 @@ export function createTakeOver(core: Core, { cards, accounts }: DeskParts): Take
 
   return async (tag, found) => {
     const { from, carries } = await origin(found);
-    const card = await cards.open(tag, await keyOf(from.id));
+    const card = await accounts.open(tag, await keyOf(from.id));
     const checked = await accounts.check(card);
     const { block_reason, card_seq } = checked.card;
     const paid_out = block_reason === "refunded" || block_reason === "replaced";

@@ -38,7 +38,7 @@ export function createDesk(core: Core, cards: Cards, tapper: Tapper): Desk {
     return async (tag) => {
       if (wanted_uid && tag.uid !== wanted_uid)
         throw new Declined("Another card", `Tap the card with UID ${wanted_uid}.`);
-      return change(await cards.open(tag));
+      return change(await accounts.open(tag));
     };
   }
 

@@ -7,3 +7,10 @@ export type NewEntry = {
 
 /** `counter` orders the outbox, since the clock can't be trusted to. */
 export type Entry = NewEntry & { counter: number };
+
+export type WriteEntry = Extract<Entry, { list: "transactions" | "unconfirmed" }>;
+
+/** It changed a card, or may have. A decline did not. */
+export function isWrite(entry: Entry): entry is WriteEntry {
+  return entry.list === "unconfirmed" || (entry.list === "transactions" && entry.body.status === "approved");
+}

@@ -2,7 +2,7 @@ import type { CardWrite } from "@/shared/schemas/transactions";
 import { isUndo } from "@/shared/shift-totals";
 
 import type { Core } from "../core-types";
-import type { Entry } from "../outbox/entries";
+import { isWrite, type WriteEntry } from "../outbox/entries";
 import type { ScreenMemory } from "../screen-memory";
 import { resultOf, type Job } from "./tap-state";
 import type { Tapper } from "./tapper";
@@ -41,14 +41,8 @@ export function showUnseen(core: Core, memory: ScreenMemory, tapper: Tapper): vo
   }
 }
 
-type WriteEntry = Extract<Entry, { list: "transactions" | "unconfirmed" }>;
-
 function lastWrite(core: Core): WriteEntry | undefined {
   return [...core.outbox.entries()].filter(isWrite).at(-1);
-}
-
-function isWrite(entry: Entry): entry is WriteEntry {
-  return entry.list === "unconfirmed" || (entry.list === "transactions" && entry.body.status === "approved");
 }
 
 function jobOf(write: Pick<CardWrite, "type" | "amount_minor" | "settles_minor" | "reverses_id">): Job {

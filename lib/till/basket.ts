@@ -78,9 +78,12 @@ export function createBasket(core: Core, memory: ScreenMemory): Basket {
     if (lines().length === 0 || state.getState().menu[0]?.stall_id !== stall_id) followMenu();
   });
   core.outbox.onEntry((entry) => {
-    // Saved only with the verdict's dismissal, so that a payment makes no storage write beyond its own two.
-    if (entry.list === "transactions" && entry.body.type === "payment" && entry.body.status === "approved")
-      show([]);
+    if (entry.list !== "transactions" || entry.body.type !== "payment" || entry.body.status !== "approved")
+      return;
+    show([]);
+    // Its vendor may have been signed out during the tap. Saved only with the verdict's dismissal, so that a
+    // payment makes no storage write beyond its own two.
+    memory.set({ basket: null });
   });
 
   return {

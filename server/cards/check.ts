@@ -46,7 +46,10 @@ export async function checkCard(context: Context<"checkCard">): Promise<DeskChec
     if (reverses_id) requireReversible(chain, reverses_id, seen);
     const { tally } = reconcileFromScratch(entries, account.standing.spans, seen);
     const card = linkedCard({ ...account, tally });
-    const payable = override || isWholeAfter(chain, owedSince(chain, entries), seen);
+    // A closed account was paid from its records, which counted whatever an unconfirmed write took off the card.
+    if (account.standing.closed_at) return { card, payable_minor: 0 };
+    // Only an emptied card can have met a debt of the guest's, so a missing record is no reason to let one go.
+    const payable = card.owed_minor < 0 || override || isWholeAfter(chain, owedSince(chain, entries), seen);
     return { card, payable_minor: payable ? card.owed_minor : 0 };
   });
   // Thrown after the commit, so that the block stays.

@@ -1,0 +1,139 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+
+import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
+import { walkAway } from "@/scripts/rig/operator";
+
+import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
+import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
+
+let server: TestServer;
+let festival: Festival;
+let desk: Handset;
+let till: Handset;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  festival = await setUpFestival(server);
+  desk = await Handset.desk(server, festival);
+  till = await Handset.till(server, festival);
+});
+
+const declined = (reason: string) => ({ stage: "declined", decline: { reason } });
+
+function topUp(card: EmulatedTag, amount_minor: number) {
+  desk.phone.desk.topUp({ amount_minor, method: "cash" });
+  return desk.finish(card);
+}
+
+function refund(card: EmulatedTag) {
+  desk.phone.desk.refund(card.uid, { method: "cash" });
+  return desk.finish(card);
+}
+
+async function accountOf({ uid }: EmulatedTag) {
+  await desk.phone.sync.now();
+  return festival.admin.call("getCard", { event_id: festival.event.id, uid });
+}
+
+async function paidOut() {
+  await desk.phone.sync.now();
+  return (await festival.admin.call("books", { event_id: festival.event.id })).paid_out_minor;
+}
+
+test("a card that an unconfirmed debit emptied is not refunded in hand after a refund in its absence", async () => {
+  const card = await desk.issue(1200);
+  till.ringUp(1200);
+  await till.tap(card, landsUnconfirmed);
+  await walkAway(till.phone);
+  await till.phone.sync.now();
+
+  await desk.phone.desk.refundWithoutCard(card.uid, "cash");
+  expect(await refund(card)).toMatchObject(declined("Card refunded"));
+  expect(await paidOut()).toBe(1200);
+});
+
+test("a card refunded in hand is still paid a debt that comes to light later", async () => {
+  const card = await desk.issue(5000);
+  till.ringUp(1200);
+  await till.tap(card, landsUnconfirmed);
+  await walkAway(till.phone);
+  await refund(card);
+
+  await till.phone.sync.now();
+  expect(await refund(card)).toMatchObject({ result: { record: { settles_minor: 1200 } } });
+  expect(await paidOut()).toBe(5000);
+});
+
+test("a desk whose own refund has not gone up moves nothing without the card", async () => {
+  const [card, other] = [await desk.issue(2300), await desk.issue(700, "Guest B")];
+  await refund(card);
+  desk.ports.network.chooseFault = ({ url }) => (url === "/sync/push" ? "request_lost" : null);
+
+  await expect(desk.phone.desk.refundWithoutCard(card.uid, "cash")).rejects.toThrow(
+    "has not reached the server",
+  );
+  desk.phone.desk.replace(card.uid);
+  expect(await desk.finish(blankTag())).toMatchObject({ stage: "declined" });
+  expect((await desk.phone.desk.refundWithoutCard(other.uid, "cash")).action.amount_minor).toBe(700);
+
+  desk.ports.network.chooseFault = () => null;
+  expect(await paidOut()).toBe(3000);
+});
+
+test("a refund takes off a top-up that landed unpaid, though a till has yet to sync", async () => {
+  const card = await desk.issue(1000);
+  desk.phone.desk.topUp({ amount_minor: 2000, method: "cash" });
+  await desk.tap(card, landsUnconfirmed);
+  await walkAway(desk.phone);
+  await desk.phone.sync.now();
+  await till.sell(card, 100);
+  await till.phone.sync.now();
+  await till.sell(card, 100);
+
+  await refund(card);
+  expect(await paidOut()).toBe(800);
+});
+
+test("a card rolled back behind this desk's own top-up is blocked", async () => {
+  const card = await desk.issue(5000);
+  const rolled_back = card.clone();
+  await topUp(card, 1000);
+
+  expect(await refund(rolled_back)).toMatchObject(declined("Card blocked"));
+  expect(await accountOf(card)).toMatchObject({ block_reason: "copied" });
+});
+
+test("a basket that was paid as its vendor was signed out doesn't come back", async () => {
+  const card = await desk.issue(5000);
+  const { session, basket } = till.phone;
+  till.ringUp(1200);
+  const signOutMidway = ([code]: Uint8Array) => (code === 0x1b && void session.signOut(), false);
+  expect(await till.tap(card, { at: signOutMidway, fault: "before" })).toMatchObject({ stage: "done" });
+  await walkAway(till.phone);
+
+  const { email } = festival.vendor.user;
+  await session.requestCode(email);
+  await session.verifyCode(email, server.codeFor(email) as string);
+  await session.enter(festival.event.id, "vendor", festival.stall.id);
+  expect(basket.state.getState().lines).toEqual([]);
+});
+
+test("a phone that fills up between the note and the record never says that the card is untouched", async () => {
+  const card = await desk.issue(5000);
+  till.ringUp(1200);
+  const fillMidway = ([code]: Uint8Array) => {
+    if (code === 0x1b) till.ports.storage.chooseFault = () => "fails";
+    return false;
+  };
+  expect(await till.tap(card, { at: fillMidway, fault: "before" })).toMatchObject({ prompt: "retry" });
+
+  expect(await till.tap(card)).toMatchObject({
+    decline: {
+      reason: "Phone storage is full",
+      advice: expect.stringContaining("may have changed the card"),
+    },
+  });
+});
