@@ -43,9 +43,6 @@ export function ShiftScreen(): ReactNode {
         onConfirm={async () => setClosed(await shifts.close())}
         onClose={() => setAsking(false)}
       />
-      {closed && !asking && (
-        <ShiftSheet title="Shift closed" shift={closed} onClose={() => setClosed(null)} />
-      )}
     </Screen>
   );
 }
