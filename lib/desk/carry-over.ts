@@ -19,7 +19,10 @@ export function createTakeOver(core: Core, { cards, accounts }: DeskParts): Take
   const keys = new Map<string, EventKey>();
 
   async function keyOf(event_id: string): Promise<EventKey> {
-    const key = keys.get(event_id) ?? { event_id, card_key: (await core.api("pull", { event_id })).card_key };
+    const key = keys.get(event_id) ?? {
+      event_id,
+      card_key: (await core.api("pull", { event_id, limit: 1 })).card_key,
+    };
     keys.set(event_id, key);
     return key;
   }

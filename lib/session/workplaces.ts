@@ -4,6 +4,7 @@ import { isBusy, isRefusal, Unreachable } from "../api/errors";
 import type { Session, Workplace } from "../core-types";
 import type { EventCopies } from "../replica/event-copies";
 import type { Account } from "./account";
+import { pullPages } from "./pull-pages";
 import type { ServerClock } from "./server-clock";
 import type { SessionStore } from "./session-store";
 
@@ -36,14 +37,14 @@ export async function openWorkplaces({ account, store, serverClock, copies }: Pa
     const { user } = state();
     const copy = await copies.open(event_id);
     const { since, apply } = copy.beginPull();
-    const reply = await serverClock
-      .learnFrom(() => account.api("pull", { event_id, since }))
-      .catch(async (failure: unknown) => {
-        if (isRefusal(failure, 403) && state().user === user) {
-          await Promise.all([learnEvent(event_id, null), copies.forget((id) => id === event_id)]);
-        }
-        throw failure;
-      });
+    const reply = await pullPages(since, (page) =>
+      serverClock.learnFrom(() => account.api("pull", { event_id, ...page })),
+    ).catch(async (failure: unknown) => {
+      if (isRefusal(failure, 403) && state().user === user) {
+        await Promise.all([learnEvent(event_id, null), copies.forget((id) => id === event_id)]);
+      }
+      throw failure;
+    });
     if (state().user !== user) throw new Error("Sign in again");
 
     const event = { ...reply.event, memberships: reply.memberships };

@@ -1,4 +1,4 @@
-import type { PushRequest } from "@/shared/schemas/sync";
+import type { PushReply, PushRequest } from "@/shared/schemas/sync";
 
 import type { Client, Destination } from "../api/client";
 import { isRefusal } from "../api/errors";
@@ -13,9 +13,13 @@ export type Sent = "answered" | "restored" | "restored_past_trim";
 
 export type TillReport = (stream: Stream, batch: readonly Queued[]) => PushRequest["till"];
 
+/** How often in a row the server may fail over one record before that record is suspected. */
+const faults_before_suspicion = 5;
+
 /** Sends one batch of a stream, and books the answer. With nothing pending the batch is an empty heartbeat. */
 export class StreamSender {
   private readonly size = new BatchSize();
+  private readonly faults = new WeakMap<Queued, number>();
 
   constructor(
     private readonly client: Client,
@@ -28,24 +32,41 @@ export class StreamSender {
   /** Throws when the batch is still pending and trying again at once wouldn't help. */
   async send(stream: Stream, destination: Destination): Promise<Sent> {
     const batch = this.size.take(stream.pending);
-    const { event_id, acknowledged: after } = stream;
+    const after = stream.acknowledged;
     const began_ms = this.clock.now_ms();
     try {
-      const { results, held_through } = await this.client(destination, "push", {
-        event_id,
-        device_id: this.device_id,
-        ...listsOf(batch),
-        stream: { after, through: batch.at(-1)?.position ?? after },
-        till: this.tillReport(stream, batch),
-      });
+      const { results, held_through } = await this.push(stream, batch, destination);
       const refusals = refusalsIn(results, batch);
       this.size.answered(batch.length, this.clock.now_ms() - began_ms);
       if (held_through < after) return await this.rewind(stream, held_through);
       if (batch.length > 0) await this.uploads.acknowledge(stream, batch, refusals);
     } catch (failure) {
-      await this.recover(batch, failure);
+      if (!this.isSuspect(batch, failure)) await this.recover(batch, failure);
+      else {
+        // A server that takes an empty batch is well, so this record must not hold up the rest for good.
+        await this.push(stream, [], destination);
+        await this.uploads.fail(batch, "The server keeps failing on this record. Its log has the cause");
+      }
     }
     return "answered";
+  }
+
+  private push(stream: Stream, batch: readonly Queued[], destination: Destination): Promise<PushReply> {
+    const { event_id, acknowledged: after } = stream;
+    return this.client(destination, "push", {
+      event_id,
+      device_id: this.device_id,
+      ...listsOf(batch),
+      stream: { after, through: batch.at(-1)?.position ?? after },
+      till: this.tillReport(stream, batch),
+    });
+  }
+
+  private isSuspect(batch: readonly Queued[], failure: unknown): boolean {
+    if (batch.length !== 1 || !isRefusal(failure, 500)) return false;
+    const faults = (this.faults.get(batch[0]) ?? 0) + 1;
+    this.faults.set(batch[0], faults % faults_before_suspicion);
+    return faults === faults_before_suspicion;
   }
 
   private async rewind(stream: Stream, held_through: number): Promise<Sent> {

@@ -49,3 +49,25 @@ export async function progressOf(
     since_number: since === firstCursor ? 0 : found.since_number,
   };
 }
+
+const nthBlockChange = prepared(`
+  select number, number || '.' || token as cursor from event_changes
+  where event_id = $1 and number = (
+    select change_number from card_accounts where event_id = $1 and change_number > $2
+    order by change_number offset $3 limit 1)`);
+
+interface Change {
+  number: number;
+  cursor: string;
+}
+
+/** The change by which `limit` cards have moved on the block list since `after`, if so many have. */
+export async function pageEnd(
+  db: Database,
+  event_id: string,
+  after: number,
+  limit: number,
+): Promise<Change | undefined> {
+  const [change] = await db.query<Change>(nthBlockChange, [event_id, after, limit - 1]);
+  return change;
+}

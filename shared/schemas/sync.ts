@@ -58,7 +58,11 @@ export const pushReply = z.object({
 });
 export type PushReply = z.infer<typeof pushReply>;
 
-export const pullQuery = eventScope.extend({ since: optionalText(200).optional() });
+export const pullQuery = eventScope.extend({
+  since: optionalText(200).optional(),
+  /** About this many changes to the block list at most. Without it, all of them. */
+  limit: z.coerce.number().pipe(z.int32().min(1)).optional(),
+});
 
 export const blockListEntry = z.object({ card_uid: cardUid, blocked_at: timestamp, reason: blockReason });
 export type BlockListEntry = z.infer<typeof blockListEntry>;
@@ -67,6 +71,8 @@ export const pullReply = z.object({
   cursor: z.string(),
   /** The lists below are whole, and replace what the phone has. */
   full: z.boolean(),
+  /** `limit` cut the lists short. A pull from `cursor` gives what follows. */
+  more: z.boolean(),
   server_time: timestamp,
   event,
   /** The caller's own active ones. */

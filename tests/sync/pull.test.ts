@@ -1,5 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
+import { pullPages } from "@/lib/session/pull-pages";
+
 import { cardUid } from "../support/sales";
 import { addMember, setUpFestival, startTestServer, type TestServer } from "../support/server";
 import {
@@ -26,6 +28,27 @@ const menuOf = ({ replica }: Phone) => replica.state.getState().menu;
 const isStale = ({ replica }: Phone) => replica.state.getState().block_list_stale;
 
 describe("a pull", () => {
+  it("brings a long block list in pages, with whatever changes between them", async () => {
+    const festival = await setUpFestival(server);
+    const { admin, event, vendor } = festival;
+    const uids = [1, 2, 3, 4, 5, 6, 7].map(cardUid);
+    for (const uid of uids) await blockCard(festival, uid);
+
+    const sizes: number[] = [];
+    const whole = await pullPages(undefined, async ({ since }) => {
+      if (sizes.length === 1) await admin.call("unblockCard", { event_id: event.id, uid: uids[0] });
+      const page = await vendor.call("pull", { event_id: event.id, since, limit: 3 });
+      sizes.push(page.blocks.length + page.unblocks.length);
+      return page;
+    });
+    expect(sizes).toEqual([3, 3, 2]);
+    expect(whole.blocks.map(({ card_uid }) => card_uid).sort()).toEqual(uids.slice(1));
+    expect(whole).toMatchObject({
+      full: true,
+      cursor: (await vendor.call("pull", { event_id: event.id })).cursor,
+    });
+  });
+
   it("brings blocks, unblocks and names, which the phone starts into with no network", async () => {
     const festival = await setUpFestival(server);
     const { admin, event, stall } = festival;

@@ -47,6 +47,28 @@ describe("an upload", () => {
     expect(restarted.outbox.state.getState()).toMatchObject({ pending: 0, failed: 1 });
   });
 
+  it("is not held up for good by a record that always makes the server fail", async () => {
+    const { festival, phone } = await till();
+    const ids = await sell(phone, 30);
+    const [bad_id] = ids.splice(11, 1);
+    phone.ports.network.chooseFault = ({ data }) => (data?.includes(bad_id) ? refusal(500) : null);
+    for (let sync = 0; sync < 20; sync++) await phone.sync.now();
+    expect(await booked(festival)).toEqual(ids.sort());
+    expect(phone.outbox.state.getState()).toMatchObject({ pending: 0, failed: 1 });
+
+    phone.ports.network.chooseFault = () => null;
+    await phone.sync.retry();
+    expect(await booked(festival)).toContain(bad_id);
+  });
+
+  it("blames no record while the server fails on everything", async () => {
+    const { phone } = await till();
+    await sell(phone, 3);
+    phone.ports.network.chooseFault = () => refusal(500);
+    for (let sync = 0; sync < 20; sync++) await phone.sync.now();
+    expect(phone.outbox.state.getState()).toMatchObject({ pending: 3, failed: 0 });
+  });
+
   it("books once when the reply is lost after the commit", async () => {
     const { festival, phone } = await till();
     const ids = await sell(phone, 3);
