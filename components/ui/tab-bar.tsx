@@ -44,6 +44,8 @@ export function useTabBar(): TabBar {
 export function tab(title: string, icon: IconName, count = 0): BottomTabNavigationOptions {
   return {
     title,
+    // Five equal shares of a phone would cut the longer names short.
+    tabBarItemStyle: { flexBasis: Math.max(title.length * 7, 40) },
     tabBarAccessibilityLabel: count > 0 ? `${title}, ${count}` : title,
     tabBarBadge: count > 99 ? "99+" : count || undefined,
     tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
