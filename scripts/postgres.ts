@@ -40,8 +40,8 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** A cluster on loopback with PostgreSQL's default settings, so every commit is flushed. */
-export async function startPostgres(): Promise<Throwaway> {
+/** A cluster on loopback. With no `flags` it has PostgreSQL's default settings, so every commit is flushed. */
+export async function startPostgres(flags: string = ""): Promise<Throwaway> {
   const dir = await mkdtemp(join(tmpdir(), "tapline-postgres-"));
   const owner = await clusterOwner();
   if (owner) await chown(dir, owner.uid, owner.gid);
@@ -55,7 +55,7 @@ export async function startPostgres(): Promise<Throwaway> {
     "initdb",
     "-U tapline -A scram-sha-256 --pwfile=password -E UTF8 --locale=C.UTF-8 -N".split(" "),
   );
-  await inCluster("pg_ctl", ["start", "-l", "log", "-o", `-h 127.0.0.1 -p ${port} -k ''`]);
+  await inCluster("pg_ctl", ["start", "-l", "log", "-o", `-h 127.0.0.1 -p ${port} -k '' ${flags}`]);
   return {
     url: `postgres://tapline:${password}@127.0.0.1:${port}/postgres`,
     async remove() {
@@ -65,15 +65,18 @@ export async function startPostgres(): Promise<Throwaway> {
   };
 }
 
-/** An empty database in the cluster at `cluster_url`. */
-export async function createDatabase(cluster_url: string): Promise<Throwaway> {
+/** A database in the cluster at `cluster_url`: empty, or a copy of one that nothing is connected to. */
+export async function createDatabase(
+  cluster_url: string,
+  template: string = "template1",
+): Promise<Throwaway> {
   const name = `tapline_${randomBytes(8).toString("hex")}`;
   const command = async (text: string): Promise<void> => {
     const client = new pg.Client(cluster_url);
     await client.connect();
     await client.query(text).finally(() => client.end());
   };
-  await command(`create database ${name}`);
+  await command(`create database ${name} template ${template}`);
   const url = new URL(cluster_url);
   url.pathname = name;
   return { url: url.href, remove: () => command(`drop database ${name} with (force)`) };

@@ -7,6 +7,7 @@ import { backUpThenRestore, declareLosses, losePhone, restartServer } from "./sc
 import { planEvening, scatter, sellAllEvening } from "./scenes/evening";
 import { openFestival } from "./scenes/opening";
 import { Trace } from "./trace";
+import { type Databases, inMemory } from "./world/databases";
 import { Site } from "./world/site";
 import { Wire } from "./world/wire";
 import { later, type Post, type World } from "./world/world";
@@ -24,19 +25,24 @@ export interface Result {
   digest: string;
 }
 
+interface Setting {
+  databases?: Databases;
+  /** Gets each line of the trace. */
+  print?(line: string): void;
+}
+
 async function play(world: World): Promise<Pick<Result, "conflicts" | "unexplained_minor">> {
   const { plan, dice, diary, trace, organiser, event_id } = world;
   let exposure = new Map<Post, number>();
   let lost: Post | null = null;
   planEvening(world);
-  scatter(world, 1, () => restartServer(world));
   if (plan.restore) {
     later(
       world,
       dice.between(0, 0.7 * plan.sales),
       async () => void (exposure = await backUpThenRestore(world)),
     );
-  }
+  } else scatter(world, 2, () => restartServer(world));
   if (plan.rough) scatter(world, 1, () => void (lost = losePhone(world)));
 
   await sellAllEvening(world);
@@ -58,12 +64,13 @@ async function play(world: World): Promise<Pick<Result, "conflicts" | "unexplain
 export async function runFestival(
   seed: number,
   sales: number,
-  print?: (line: string) => void,
+  { databases = inMemory, print }: Setting = {},
 ): Promise<Result> {
   const dice = new Dice(seed);
   const plan = planFor(seed, sales, dice);
   const trace = new Trace(print);
-  const site = await Site.open();
+  const site = new Site(databases);
+  await site.open();
   const wire = new Wire(site, trace);
   try {
     const world = await openFestival({ plan, dice, trace, site, wire });
@@ -85,6 +92,6 @@ export async function runFestival(
     };
   } finally {
     wire.hangUp();
-    await site.server.close();
+    await site.close();
   }
 }

@@ -21,7 +21,7 @@ const most_phones = 60;
 
 export function planFor(seed: number, sales: number, dice: Dice): Plan {
   const desks = dice.between(2, 3);
-  const room = Math.min(most_phones - desks, Math.max(3, Math.floor(sales / 40)));
+  const room = Math.min(most_phones - desks, Math.max(3, Math.floor(sales / 100)));
   const tills = dice.chance(0.5) ? room : dice.between(3, room);
   return {
     sales,

@@ -32,7 +32,7 @@ export async function syncEveryone(
     await until(`empty the queue of ${post.handset.name}`, () => emptyQueue(world, post));
   }
   while (wire.stragglers.length > 0) await deliverStraggler(world);
-  for (const { handset } of world.desks) handset.signal = "poor";
+  for (const { handset } of world.desks) handset.setSignal("poor");
   endRiskIfSynced(world);
 }
 

@@ -1,17 +1,20 @@
+import type { Storage } from "@/server/db/store";
+
 import { later, type Post, type World } from "../world/world";
 import { inviteAgain } from "./mishaps";
 
-async function restartFrom(world: World, snapshot: Blob): Promise<void> {
-  const { site, wire, dice } = world;
+/** The phones can't reach the server for a while. */
+async function outage<Result>(world: World, kind: string, work: () => Promise<Result>): Promise<Result> {
+  const { site, wire, dice, trace } = world;
+  trace.fault(kind, "");
   wire.hangUp();
-  await site.restartFrom(snapshot);
   site.down = true;
   later(world, dice.between(0, 30), () => void (site.down = false));
+  return work();
 }
 
-export async function restartServer(world: World): Promise<void> {
-  world.trace.fault("server_restart", "");
-  await restartFrom(world, await world.site.backUp());
+export function restartServer(world: World): Promise<Storage> {
+  return outage(world, "server_restart", () => world.site.restart());
 }
 
 /**
@@ -38,14 +41,12 @@ type Exposure = Map<Post, number>;
 
 /** Takes a backup now, and goes back to it later. */
 export async function backUpThenRestore(world: World): Promise<Exposure> {
-  const { site, dice, plan, trace } = world;
-  const snapshot = await site.backUp();
+  const { site, dice, plan } = world;
+  const backup = await restartServer(world);
   const hired_before = world.workers.length;
-  trace.note("backup");
   setAtRisk(world, true);
   later(world, dice.between(plan.sales / 20, plan.sales / 5), async () => {
-    trace.fault("server_restore", "");
-    await restartFrom(world, snapshot);
+    await outage(world, "server_restore", () => site.restore(backup));
     world.restored_ms = site.now_ms;
     later(world, dice.between(0, plan.sales / 20), () => inviteAgain(world, hired_before));
   });

@@ -56,7 +56,7 @@ export function planEvening(world: World): void {
   scatter(world, 10, async () => {
     const desk = dice.pick(world.desks);
     await catchUp(world, desk);
-    desk.handset.signal = "poor";
+    desk.handset.setSignal("poor");
   });
   for (const [times, scene] of guestScenes)
     scatter(world, times * plan.guests, () => withSomeGuest(world, scene));

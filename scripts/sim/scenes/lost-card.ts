@@ -11,7 +11,7 @@ import { buy } from "./till";
 async function serving(world: World, desk: Post): Promise<boolean> {
   world.site.down = false;
   desk.handset.hardware.storage.capacity_bytes = Infinity;
-  if (desk.handset.signal === "none") desk.handset.signal = "poor";
+  if (desk.handset.signal === "none") desk.handset.setSignal("poor");
   world.site.now_ms += 60_000;
   return getReady(world, desk);
 }
@@ -122,7 +122,7 @@ export async function loseCard(world: World, guest: Guest): Promise<void> {
     const tried = await buy(world, till, finder, band);
     diary.check(!tried?.done, 6, () => `${till.handset.name} synced, then took blocked card ${band.uid}`);
   }
-  till.handset.signal = signal;
+  till.handset.setSignal(signal);
 
   const span = plan.sales / 6;
   for (let visit = 1; visit <= 4; visit++)

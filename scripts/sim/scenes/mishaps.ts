@@ -26,9 +26,9 @@ export async function changeSignal(world: World, post: Post): Promise<void> {
   const { dice, trace } = world;
   const { handset } = post;
   if (world.desks.includes(post)) {
-    handset.signal = "none";
+    handset.setSignal("none");
     trace.fault("signal_lost", handset.name);
-    return later(world, dice.between(1, 60), () => void (handset.signal = "poor"));
+    return later(world, dice.between(1, 60), () => handset.setSignal("poor"));
   }
   if (dice.chance(0.5)) await catchUp(world, post);
   else {
@@ -37,7 +37,7 @@ export async function changeSignal(world: World, post: Post): Promise<void> {
   }
   later(world, dice.between(0, 3 * world.tills.length), () => {
     trace.fault("signal_lost", handset.name);
-    handset.signal = "none";
+    handset.setSignal("none");
   });
 }
 

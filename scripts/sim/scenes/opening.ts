@@ -22,16 +22,14 @@ async function foundEvent(around: Surroundings): Promise<World> {
   await orm
     .insert(events)
     .values({ id: event_id, card_key, name: "Summer Fest", currency: "EUR", starts_at: at, ends_at: at });
-  await orm
-    .insert(memberships)
-    .values({
-      event_id,
-      user_id,
-      invited_email: organiser_email,
-      role: "admin",
-      status: "active",
-      invited_at: at,
-    });
+  await orm.insert(memberships).values({
+    event_id,
+    user_id,
+    invited_email: organiser_email,
+    role: "admin",
+    status: "active",
+    invited_at: at,
+  });
   const nobody = { workers: [], tills: [], desks: [], guests: [], agenda: [] };
   const diary = new Diary(Buffer.from(card_key, "hex"));
   return {
@@ -52,7 +50,7 @@ async function openPost(world: World, name: string, stall_id: string | null): Pr
   if (world.dice.chance(0.3)) wrongClock(world, post);
   await handset.boot();
   await until(`set up ${name}`, () => getReady(world, post));
-  handset.signal = stall_id ? "none" : "poor";
+  handset.setSignal(stall_id ? "none" : "poor");
   return post;
 }
 

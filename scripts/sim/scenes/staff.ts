@@ -17,7 +17,7 @@ export async function inGoodSignal(post: Post, work: () => Promise<void>): Promi
   handset.setSignal("good");
   await handset.settle();
   await work();
-  handset.signal = signal;
+  handset.setSignal(signal);
 }
 
 export function invite({ organiser, event_id }: World, { email, stall_id }: Worker): Promise<{ id: string }> {

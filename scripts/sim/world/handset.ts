@@ -3,6 +3,7 @@ import type { InternalAxiosRequestConfig } from "axios";
 import { openCore } from "@/lib/core";
 import { createEmulatedReader, type EmulatedReader } from "@/lib/emulator/emulated-reader";
 import { assemblePhone, type Phone } from "@/lib/phone";
+import type { Unsubscribe } from "@/lib/ports";
 
 import { type FakePorts, fakePorts } from "../../rig/fake-ports";
 import { FaultyNetwork, type NetworkFault } from "../../rig/faulty-network";
@@ -44,6 +45,7 @@ export class Handset {
   warned_of_loss = false;
   readonly hardware: FakePorts;
   private clock_error_ms = 0;
+  private stopSyncing: Unsubscribe | null = null;
 
   constructor(
     readonly name: string,
@@ -72,7 +74,8 @@ export class Handset {
         core.sync.state.subscribe(({ problem }) => {
           this.warned_of_loss ||= problem?.includes("restored from a backup") ?? false;
         });
-        core.sync.start();
+        this.stopSyncing = null;
+        this.followSignal();
       });
       await around.wire.settle();
       if (!life.over) await opening;
@@ -109,12 +112,22 @@ export class Handset {
   setSignal(signal: Signal): void {
     this.keepTime();
     this.signal = signal;
-    this.hardware.network.announceChange();
+    this.followSignal();
+    if (signal !== "none") this.hardware.network.announceChange();
   }
 
   setClockError(error_ms: number): void {
     this.hardware.clock.shift(error_ms - this.clock_error_ms);
     this.clock_error_ms = error_ms;
+  }
+
+  /** Syncs that fail at once would take most of a run, so in most spells with no signal the app makes none. */
+  private followSignal(): void {
+    if (this.signal !== "none" || this.around.dice.chance(0.1)) this.stopSyncing ??= this.app.sync.start();
+    else {
+      this.stopSyncing?.();
+      this.stopSyncing = null;
+    }
   }
 
   /** Whichever is behind, the phone or the site, catches up. A time-out puts the phone ahead. */

@@ -1,7 +1,9 @@
 import type { Api } from "@/lib/api/api";
-import { migratedSnapshot } from "@/tests/support/empty-database";
+import type { Storage } from "@/server/db/store";
 import { callerAt } from "@/tests/support/http";
 import { signIn, startTestServer, type TestServer } from "@/tests/support/server";
+
+import type { Databases } from "./databases";
 
 export const opening_ms = Date.parse("2027-07-02T14:00:00Z");
 
@@ -11,21 +13,29 @@ export class Site {
   server!: TestServer;
   /** While it is set, no phone gets through. */
   down = false;
+  private storage!: Storage;
 
-  static async open(): Promise<Site> {
-    const site = new Site();
-    await site.startFrom(await migratedSnapshot());
-    return site;
+  constructor(private readonly databases: Databases) {}
+
+  async open(): Promise<void> {
+    await this.startOn(await this.databases.empty());
   }
 
-  backUp(): Promise<Blob> {
-    return this.server.snapshot!();
+  /** Gives a backup, taken while the server was stopped. */
+  async restart(): Promise<Storage> {
+    const { left, copy } = await this.databases.stop(this.server, this.storage);
+    await this.startOn(left);
+    return copy;
   }
 
-  /** A new server, with nothing of the old one but this copy of its database. */
-  async restartFrom(snapshot: Blob): Promise<void> {
+  async restore(backup: Storage): Promise<void> {
     await this.server.close();
-    await this.startFrom(snapshot);
+    await this.startOn(backup);
+  }
+
+  async close(): Promise<void> {
+    await this.server.close();
+    await this.databases.clear();
   }
 
   /** Someone at a laptop beside the server, whose requests meet no faults. */
@@ -37,8 +47,8 @@ export class Site {
     };
   }
 
-  private async startFrom(snapshot: Blob): Promise<void> {
-    const clock = (): Date => new Date(this.now_ms);
-    this.server = await startTestServer({ storage: { kind: "memory", snapshot }, clock });
+  private async startOn(storage: Storage): Promise<void> {
+    this.storage = storage;
+    this.server = await startTestServer({ storage, clock: () => new Date(this.now_ms) });
   }
 }
