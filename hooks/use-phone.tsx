@@ -7,13 +7,19 @@ import type { Workplace } from "@/lib/core-types";
 import { ServerDataProvider } from "./server-data-provider";
 
 const PhoneContext = createContext<AppPhone | null>(null);
+const WorkplaceContext = createContext<Workplace | null>(null);
 
 /** Gives the screens an open phone, and keeps it syncing for as long as they are mounted. */
 export function PhoneProvider({ phone, children }: { phone: AppPhone; children: ReactNode }): ReactElement {
   useEffect(() => phone.sync.start(), [phone]);
+  const current = useStore(phone.session.state, ({ workplace }) => workplace);
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
   return (
     <PhoneContext value={phone}>
-      <ServerDataProvider phone={phone}>{children}</ServerDataProvider>
+      <WorkplaceContext value={current ?? last}>
+        <ServerDataProvider phone={phone}>{children}</ServerDataProvider>
+      </WorkplaceContext>
     </PhoneContext>
   );
 }
@@ -29,12 +35,9 @@ export function useOnline(): boolean {
   return useStore(usePhone().sync.state, ({ online }) => online);
 }
 
-/** For screens behind a role's guard. It keeps the last workplace while they are on their way out. */
+/** It keeps the last workplace for screens on their way out, and for the verdict of a tap that outlasts it. */
 export function useWorkplace(): Workplace {
-  const current = useStore(usePhone().session.state, ({ workplace }) => workplace);
-  const [last, setLast] = useState(current);
-  if (current && current !== last) setLast(current);
-  const workplace = current ?? last;
+  const workplace = useContext(WorkplaceContext);
   if (!workplace) throw new Error("This screen needs an event to be chosen");
   return workplace;
 }
