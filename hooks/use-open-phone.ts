@@ -3,13 +3,20 @@ import { create } from "zustand";
 
 import { type AppPhone, openPhone } from "@/lib/app-phone";
 import { type Device, openDevice } from "@/lib/platform/device";
+import { StorageUnreadable } from "@/lib/storage/errors";
+import { giveUpUnreadable } from "@/lib/storage/give-up-unreadable";
 
 import { restoreAppearance } from "./use-appearance";
 
 export type Opening =
   | { stage: "closed" | "opening" }
   | { stage: "in_another_tab" }
-  | { stage: "failed"; error: unknown }
+  | {
+      stage: "failed";
+      error: unknown;
+      /** Trying again has not made the storage readable. */
+      stuck: boolean;
+    }
   | { stage: "open"; phone: AppPhone };
 
 /** A free storage is claimed well within this, so a longer wait means that another tab holds it. */
@@ -39,8 +46,16 @@ export async function openThisPhone(): Promise<void> {
     phone.session.state.subscribe(({ server_url }) => watchServer(server_url));
     useOpening.setState({ stage: "open", phone }, true);
   } catch (error) {
-    useOpening.setState({ stage: "failed", error }, true);
+    useOpening.setState(
+      { stage: "failed", error, stuck: stage === "failed" && error instanceof StorageUnreadable },
+      true,
+    );
   }
+}
+
+export async function openWithoutUnreadable(): Promise<void> {
+  if (device) await giveUpUnreadable(device.ports.storage);
+  await openThisPhone();
 }
 
 export function useOpenPhone(): Opening {

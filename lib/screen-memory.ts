@@ -4,6 +4,7 @@ import { count } from "@/shared/schemas/fields";
 import { soldItem } from "@/shared/schemas/transactions";
 
 import type { KeyValueStorage } from "./ports";
+import { mustRead } from "./storage/errors";
 
 const storageKey = "tapline.screen";
 
@@ -30,7 +31,7 @@ export interface ScreenMemory {
 }
 
 export async function openScreenMemory(storage: KeyValueStorage): Promise<ScreenMemory> {
-  let current: Remembered = parse(await storage.getItem(storageKey)) ?? {
+  let current: Remembered = parse(await mustRead(storage.getItem(storageKey))) ?? {
     version: 1,
     seen_through: 0,
     basket: null,

@@ -1,11 +1,13 @@
 import { useFonts } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-import { openThisPhone, useOpenPhone } from "@/hooks/use-open-phone";
+import { openThisPhone, openWithoutUnreadable, useOpenPhone } from "@/hooks/use-open-phone";
 import { PhoneProvider } from "@/hooks/use-phone";
 
+import { Button } from "../ui/button";
+import { ConfirmDialog } from "../ui/confirm-dialog";
 import { errorMessage } from "../ui/error-message";
 import { iconFont } from "../ui/icon";
 import { LoadingState } from "../ui/states";
@@ -40,7 +42,9 @@ export function PhoneGate({ children }: { children: ReactNode }): ReactNode {
         title="Tapline can't start"
         message={errorMessage(opening.error)}
         onRetry={openThisPhone}
-      />
+      >
+        {opening.stuck && <LastResort />}
+      </Standstill>
     );
   }
   return (
@@ -49,5 +53,28 @@ export function PhoneGate({ children }: { children: ReactNode }): ReactNode {
       title="Tapline is open in another tab"
       message="Close that tab, and this one carries on. For a second till, use another browser or a private window."
     />
+  );
+}
+
+function LastResort(): ReactNode {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label="Open without it"
+        className="self-center"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        destructive
+        title="Give up what can't be read?"
+        message="Restart the phone first. If that doesn't help, a part of its storage is damaged. Unsent records in that part are lost for good, so tell your organiser. The rest are kept and sent."
+        confirmLabel="Give it up"
+        onConfirm={openWithoutUnreadable}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }

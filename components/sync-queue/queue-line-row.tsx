@@ -6,6 +6,8 @@ import { usePhone } from "@/hooks/use-phone";
 import { formatMoney } from "@/shared/money";
 
 import { Badge } from "../ui/badge";
+import { Button } from "../ui/button";
+import { ConfirmDialog } from "../ui/confirm-dialog";
 import { ListRow } from "../ui/list-row";
 import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
@@ -40,7 +42,9 @@ export function QueueLineRow({ line }: { line: QueueLine }): ReactNode {
 }
 
 function DamagedRow({ text }: { text: string }): ReactNode {
+  const { outbox } = usePhone();
   const [open, setOpen] = useState(false);
+  const [asking, setAsking] = useState(false);
   return (
     <>
       <ListRow
@@ -55,10 +59,20 @@ function DamagedRow({ text }: { text: string }): ReactNode {
         title="Damaged entry"
         subtitle="As it is stored on this phone"
         onClose={() => setOpen(false)}
+        footer={<Button variant="secondary" label="Dismiss" onPress={() => setAsking(true)} />}
       >
         <Text selectable className="text-sm">
           {text}
         </Text>
+        <ConfirmDialog
+          visible={asking}
+          destructive
+          title="Dismiss all damaged entries?"
+          message="They are removed from this phone, so let your organiser see them first."
+          confirmLabel="Dismiss them"
+          onConfirm={outbox.dismissDamaged}
+          onClose={() => setAsking(false)}
+        />
       </Sheet>
     </>
   );

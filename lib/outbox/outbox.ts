@@ -31,6 +31,8 @@ export interface Outbox extends WriteJournal {
   deliveryOf(entry: Entry): Delivery;
   /** What was set aside because it couldn't be read. */
   damaged(): readonly { place: string; text: string }[];
+  /** Forgets what was set aside. Rejects if that can't be stored. */
+  dismissDamaged(): Promise<void>;
   /** Called for each new entry, once it is durable and before the call that made it resolves. */
   onEntry(listener: (entry: Entry) => void): Unsubscribe;
   /** Keeps acknowledged entries from being trimmed for as long as `isNeeded` says so. */
@@ -52,12 +54,22 @@ export async function openOutbox(storage: KeyValueStorage, options: OutboxOption
   const cards = new CardMemory(log.chunks);
   const trimmer = new Trimmer(log, streams, cards, options.acknowledged_budget_bytes);
   const journal = new Journal(log, cards, trimmer, announce);
-  const damaged = log.chunks.flatMap((chunk) =>
-    chunk.damaged.map((text) => ({ place: chunkKey(chunk), text })),
-  );
+  let damaged = findDamaged();
   const listeners = new Set<(entry: Entry) => void>();
   const state = createStore<OutboxState>(count);
   const inTurn = pLimit(1);
+
+  function findDamaged(): ReturnType<Outbox["damaged"]> {
+    return log.chunks.flatMap((chunk) => chunk.damaged.map((text) => ({ place: chunkKey(chunk), text })));
+  }
+
+  async function dismissDamaged(): Promise<void> {
+    for (const chunk of log.chunks.filter((each) => each.damaged.length > 0)) {
+      await log.change(chunk, { damaged: [] });
+      damaged = findDamaged();
+      publish();
+    }
+  }
 
   function count(): OutboxState {
     const all = streams.all();
@@ -101,6 +113,7 @@ export async function openOutbox(storage: KeyValueStorage, options: OutboxOption
     entries: () => log.queued.map(({ entry }) => entry),
     deliveryOf: (entry) => streams.deliveryOf(entry),
     damaged: () => damaged,
+    dismissDamaged: () => inTurn(dismissDamaged),
     onEntry(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -17,8 +17,8 @@ export function mustRead<Value>(read: Promise<Value>): Promise<Value> {
   });
 }
 
-export function succeeds(write: Promise<void>): Promise<boolean> {
-  return write.then(
+export function succeeds(call: Promise<unknown>): Promise<boolean> {
+  return call.then(
     () => true,
     () => false,
   );

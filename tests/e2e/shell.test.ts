@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 
 import { setUpFestival, signIn } from "../support/server";
 import { setUpStage } from "./support/stage";
+import { dismissVerdict, tapWristband } from "./support/wristbands";
 
 const stage = setUpStage();
 
@@ -58,6 +59,25 @@ it("takes a removed vendor back to the Event picker, and says why", async () => 
   await phone.see("Ask your organiser for an invite");
 });
 
+it("shows a tap's verdict though its vendor was signed out while it waited", async () => {
+  const vendor = await signIn(stage.server);
+  const phone = await stage.openPhone();
+  await phone.signIn(vendor.user.email);
+  await phone.press("Try a practice event");
+  await phone.press("Open shift");
+  await phone.press(/^Lager, /);
+  await phone.press(/^Charge ./);
+  await phone.see("Tap card");
+
+  await vendor.call("signOut", { everywhere: true });
+  await phone.setOffline(true);
+  await phone.setOffline(false);
+  await phone.page.waitForURL(/sign-in/);
+  await tapWristband(phone, "Guest A");
+  await dismissVerdict(phone, "Signed out");
+  await phone.see("Send code");
+});
+
 it("holds a second tab back until the first is closed", async () => {
   const phone = await stage.openPhone();
   await phone.see("Send code");
@@ -85,4 +105,27 @@ it("says so when storage can't be read, and opens as it was once it can", async 
   await phone.page.evaluate(() => void (Storage.prototype.getItem = Storage.prototype.readable));
   await phone.press("Try again");
   await phone.see(user.email);
+});
+
+it("opens without a value that stays unreadable, once the user gives it up", async () => {
+  const { user } = await signIn(stage.server);
+  const phone = await stage.openPhone();
+  await phone.signIn(user.email);
+  await phone.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    localStorage.setItem("tapline.outbox.0", "bad sector");
+    Storage.prototype.getItem = function (key) {
+      const value = getItem.call(this, key);
+      if (value === "bad sector") throw new Error("disk I/O error");
+      return value;
+    };
+  });
+  await phone.page.reload();
+  await phone.press("Try again");
+  await phone.see("Open without it");
+  expect(await phone.audit("storage-stuck")).toEqual([]);
+  await phone.press("Open without it");
+  await phone.press("Give it up");
+  await phone.see(user.email);
+  await phone.see(/1 damaged/);
 });

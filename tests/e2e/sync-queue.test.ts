@@ -76,6 +76,12 @@ it("shows pending, failed and damaged records, and sends what it can at Retry no
   expect(await phone.audit("sync-queue-failed")).toEqual([]);
   const { transactions } = await festival.admin.call("listTransactions", { event_id: festival.event.id });
   expect(transactions.map(({ card_uid }) => card_uid)).toEqual([good]);
+
+  await phone.press(/^Damaged entry/);
+  await phone.press("Dismiss");
+  await phone.press("Dismiss them");
+  await phone.seeNo("Damaged entry");
+  await phone.see("1 failed");
 });
 
 it("draws only the rows near the viewport of a queue of 20,000", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 
 import type { Outbox } from "@/lib/outbox/outbox";
+import { giveUpUnreadable } from "@/lib/storage/give-up-unreadable";
 import { sealLine } from "@/lib/storage/sealed-lines";
 import { MemoryStorage } from "@/scripts/rig/memory-storage";
 
@@ -143,6 +144,32 @@ describe("opening", () => {
     storage.unreadable.add("tapline.outbox.1");
     await expect(start(storage)).rejects.toThrow("storage can't be read");
     expect(storage.writes).toBe(writes);
+    storage.unreadable.clear();
+    expect(idsIn(await start(storage))).toEqual(ids);
+  });
+
+  it("goes on without a chunk that the user gives up, which is shown until it is dismissed", async () => {
+    const storage = new MemoryStorage();
+    const ids = await sell(await start(storage), 150);
+    storage.unreadable.add("tapline.outbox.1");
+    await giveUpUnreadable(storage);
+    storage.unreadable.clear();
+
+    const outbox = await start(storage);
+    const kept = idsIn(outbox);
+    expect([kept[0], kept.at(-1)]).toEqual([ids[0], ids.at(-1)]);
+    expect(outbox.state.getState()).toMatchObject({ pending: kept.length, damaged: 1 });
+    await outbox.dismissDamaged();
+    for (const { state } of [outbox, await start(storage)]) {
+      expect(state.getState()).toMatchObject({ pending: kept.length, damaged: 0 });
+    }
+  });
+
+  it("gives up nothing while the whole storage is unreadable", async () => {
+    const storage = new MemoryStorage();
+    const ids = await sell(await start(storage), 100);
+    for (const key of storage.values.keys()) storage.unreadable.add(key);
+    await expect(giveUpUnreadable(storage)).rejects.toThrow("storage can't be read");
     storage.unreadable.clear();
     expect(idsIn(await start(storage))).toEqual(ids);
   });
