@@ -30,7 +30,7 @@ export function Chain({ card_uid, header }: { card_uid: string; header: ReactNod
     balance_before,
     balance_after,
   }: Pick<Missing, "balance_before" | "balance_after">): string =>
-    `${money(balance_before)}\u00a0→\u00a0${money(balance_after)}`;
+    `${money(balance_before)} → ${money(balance_after)}`;
 
   function missingRow(missing: Missing): ReactNode {
     const { from_seq, to_seq } = missing;
@@ -39,7 +39,7 @@ export function Chain({ card_uid, header }: { card_uid: string; header: ReactNod
         icon="help"
         tone="muted"
         title={`#${from_seq}${to_seq > from_seq ? ` to #${to_seq}` : ""} Not here yet`}
-        subtitle={`${counted(to_seq - from_seq + 1, "record")} still on a phone · ${step(missing)}`}
+        subtitle={`${counted(to_seq - from_seq + 1, "record")} still on a phone\n${step(missing)}`}
         value={money(missing.balance_after - missing.balance_before)}
         valueTone="muted"
         className="border-dashed border-outline bg-background"
@@ -57,9 +57,9 @@ export function Chain({ card_uid, header }: { card_uid: string; header: ReactNod
             <>{missingRow(line.missing)}</>
           ) : (
             <TransactionRow
-              numbered
               record={line.record}
-              about={line.record.card_seq === null ? "" : step(line.record)}
+              about=""
+              step={line.record.card_seq === null ? undefined : step(line.record)}
               onPress={() => setOpened(line.record)}
             />
           )

@@ -45,7 +45,7 @@ export function SilentTills(): ReactNode {
     <QueryView query={query}>
       {({ tills }) => {
         const silent = tills.filter(({ may_hold_sales }) => may_hold_sales);
-        if (silent.length === 0) return <Banner tone="success" title="Every till has synced" />;
+        if (silent.length === 0) return <Banner tone="success" title="Every till has synced lately" />;
         return (
           <>
             <Banner

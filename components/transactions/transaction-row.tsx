@@ -12,26 +12,25 @@ interface TransactionRowProps {
   record: Transaction;
   /** In place of the card's holder, where every row is of the same card. */
   about?: string;
-  /** Starts with the write's number on the card. */
-  numbered?: boolean;
+  /** In a card's chain: the balances before and after. The row then starts with the write's number. */
+  step?: string;
   onPress(): void;
 }
 
-export function TransactionRow({ record, about, numbered, onPress }: TransactionRowProps): ReactNode {
+export function TransactionRow({ record, about, step, onPress }: TransactionRowProps): ReactNode {
   const money = useMoney();
   const { status, conflict_reason, decline_reason, after_removal } = record;
   const amount_minor = amountOf(record);
+  const where = dotted(
+    timeOf(record.created_at_device),
+    record.stall_name,
+    about ?? record.holder_label ?? record.card_uid,
+  );
   return (
     <ListRow
       {...tileOf(record)}
-      title={
-        numbered && record.card_seq !== null ? `#${record.card_seq} ${titleOf(record)}` : titleOf(record)
-      }
-      subtitle={dotted(
-        timeOf(record.created_at_device),
-        record.stall_name,
-        about ?? record.holder_label ?? record.card_uid,
-      )}
+      title={step ? `#${record.card_seq} ${titleOf(record)}` : titleOf(record)}
+      subtitle={step ? `${where}\n${step}` : where}
       value={`${amount_minor > 0 ? "+" : ""}${money(amount_minor)}`}
       valueTone={status === "declined" ? "muted" : amount_minor > 0 ? "success" : "foreground"}
       onPress={onPress}

@@ -35,10 +35,25 @@ export function cutOffText(page: Page): Promise<string[]> {
       { overflow: "overflowY", start: "top", end: "bottom", slack: 5 },
     ];
 
+    /** Measured word by word, since the space that ends a full line hangs outside it. */
+    function inkOf(text) {
+      const words = [...text.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+        const range = document.createRange();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        return range.getBoundingClientRect();
+      });
+      const furthest = (side, pick) => pick(...words.map((word) => word[side]));
+      return {
+        left: furthest("left", Math.min),
+        top: furthest("top", Math.min),
+        right: furthest("right", Math.max),
+        bottom: furthest("bottom", Math.max),
+      };
+    }
+
     function isCut(text, { overflow, start, end, slack }) {
-      const range = document.createRange();
-      range.selectNodeContents(text);
-      let box = range.getBoundingClientRect();
+      let box = inkOf(text);
       const leaves = (frame) => box[start] < frame[start] - slack || box[end] > frame[end] + slack;
       for (let holder = text.parentElement; holder !== document.body; holder = holder.parentElement) {
         const rule = getComputedStyle(holder)[overflow];
