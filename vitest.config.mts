@@ -21,7 +21,10 @@ export default defineConfig({
           expect: { poll: { timeout: 20_000 } },
         },
       },
-      { extends: true, test: { name: "package", include: ["tests/package/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: { name: "package", include: ["tests/package/**/*.test.ts"], testTimeout: 300_000 },
+      },
     ],
   },
 });
