@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { usePhone } from "@/hooks/use-phone";
 
 import { Button } from "../ui/button";
-import { KeypadSheet } from "./keypad-sheet";
 
 const tool = {
   variant: "secondary",
@@ -14,19 +13,13 @@ const tool = {
 } as const;
 
 /** Above the grid, so that Clear is as far from Charge as the screen allows. */
-export function TillTools(): ReactNode {
+export function TillTools({ onKeypad }: { onKeypad(): void }): ReactNode {
   const { basket, checkout } = usePhone();
   const empty = useStore(basket.state, ({ lines }) => lines.length === 0);
-  const [keypadOpen, setKeypadOpen] = useState(false);
+
   return (
     <View className="flex-row gap-2 pb-2">
-      <Button
-        {...tool}
-        icon="dialpad"
-        label="Amount"
-        spokenLabel="Other amount"
-        onPress={() => setKeypadOpen(true)}
-      />
+      <Button {...tool} icon="dialpad" label="Amount" spokenLabel="Other amount" onPress={onKeypad} />
       <Button
         {...tool}
         icon="wallet-outline"
@@ -35,7 +28,6 @@ export function TillTools(): ReactNode {
         onPress={checkout.checkBalance}
       />
       <Button {...tool} icon="basket-remove-outline" label="Clear" disabled={empty} onPress={basket.clear} />
-      {keypadOpen && <KeypadSheet onClose={() => setKeypadOpen(false)} />}
     </View>
   );
 }

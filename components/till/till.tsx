@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -10,6 +10,7 @@ import { OpenShiftForm } from "../shifts/open-shift-form";
 import { Screen } from "../ui/screen";
 import { BasketButton, BasketPanel } from "./basket";
 import { ChargeButton } from "./charge-button";
+import { KeypadSheet } from "./keypad-sheet";
 import { LastSale } from "./last-sale";
 import { MenuGrid } from "./menu-grid";
 import { TillHeader } from "./till-header";
@@ -25,15 +26,17 @@ export function Till(): ReactNode {
   const room_dp = useWindowDimensions().width - margins_dp;
   const tablet = useIsTablet();
   const short = useIsShort();
+  const [keypadOpen, setKeypadOpen] = useState(false);
+  const tools = <TillTools onKeypad={() => setKeypadOpen(true)} />;
   return (
     <Screen width="full" scroll={false} contentClassName="gap-0 pt-0" footer={!tablet && <Checkout folded />}>
       <TillHeader />
       <View className="flex-1 flex-row" style={{ gap: panel_gap_dp }}>
         <View className="flex-1">
-          {!short && <TillTools />}
+          {!short && tools}
           <MenuGrid width_dp={tablet ? room_dp - panel_dp - panel_gap_dp : room_dp}>
             {/* On a short screen the tools scroll away, to leave the tiles some room. */}
-            {short && <TillTools />}
+            {short && tools}
             <TillNotices />
           </MenuGrid>
         </View>
@@ -44,6 +47,7 @@ export function Till(): ReactNode {
           </View>
         )}
       </View>
+      {keypadOpen && <KeypadSheet onClose={() => setKeypadOpen(false)} />}
     </Screen>
   );
 }
