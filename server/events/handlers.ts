@@ -11,7 +11,7 @@ import { notFound } from "../http/errors";
 import type { Handlers } from "../http/handler";
 import { acceptInvitations, activeMembershipsOf } from "../people/memberships";
 import { eventColumns } from "./events";
-import { stallColumns, stallsOf } from "./stalls";
+import { addStall, stallColumns, stallsOf } from "./stalls";
 
 export const eventHandlers: Handlers<
   "listEvents" | "createEvent" | "setEventStatus" | "listStalls" | "createStall" | "renameStall"
@@ -62,10 +62,7 @@ export const eventHandlers: Handlers<
 
   listStalls: async ({ db, input }) => ({ stalls: await stallsOf(db, input.event_id) }),
 
-  async createStall({ db, input }) {
-    const [stall] = await db.orm.insert(stalls).values(input).returning(stallColumns);
-    return stall;
-  },
+  createStall: ({ db, input }) => addStall(db, input),
 
   async renameStall({ db, input: { event_id, stall_id, name } }) {
     const [stall] = await db.orm
