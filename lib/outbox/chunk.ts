@@ -17,11 +17,18 @@ export interface Queued {
 /** What is left of trimmed records, by event: enough to know a rolled-back card. */
 export type Traces = Record<string, [card_uid: string, card_seq: number, counter: number][]>;
 
+/** The highest position of one stream that has been trimmed from a chunk. */
+export interface TrimMark extends Pick<Entry, "event_id" | "user_id"> {
+  position: number;
+}
+
 /** The content of one storage key. */
 export interface Chunk {
   index: number;
   /** Null until it has been trimmed. */
   traces: Traces | null;
+  /** Stored by the write that trims, so that no death can hide what a restored server would lack. */
+  trim_marks: TrimMark[];
   damaged: string[];
   queued: Queued[];
   /** Only the last chunk has one. */
@@ -31,14 +38,14 @@ export interface Chunk {
 type Line =
   | { entry: Entry; position?: number; failure?: string }
   | { note: CardWrite }
-  | { traces: Traces }
+  | { traces: Traces; trim_marks?: TrimMark[] }
   | { last_counter: number };
 
 /** More than a record adds to its note, so storing a note claims the room for its record. */
 const note_spare_length = 320;
 
 export function emptyChunk(index: number): Chunk {
-  return { index, traces: null, damaged: [], queued: [], note: null };
+  return { index, traces: null, trim_marks: [], damaged: [], queued: [], note: null };
 }
 
 export function queue(entry: Entry, position: number = entry.counter, failure: string | null = null): Queued {
@@ -55,10 +62,13 @@ export function lengthOf(queued: readonly Queued[]): number {
 }
 
 /** `last_counter` outlives trimmed and damaged entries, so that no counter is used twice. */
-export function encodeChunk({ traces, damaged, queued, note }: Chunk, last_counter: number): string {
+export function encodeChunk(
+  { traces, trim_marks, damaged, queued, note }: Chunk,
+  last_counter: number,
+): string {
   return joinLines([
     sealLine({ last_counter } satisfies Line),
-    ...(traces ? [sealLine({ traces } satisfies Line)] : []),
+    ...(traces ? [sealLine({ traces, trim_marks } satisfies Line)] : []),
     ...damaged,
     ...queued.map(({ line }) => line),
     ...(note ? [sealLine({ note } satisfies Line) + " ".repeat(note_spare_length)] : []),
@@ -77,7 +87,7 @@ export function decodeChunk(index: number, value: string | null): { chunk: Chunk
       chunk.queued.push({ entry, position, failure, line: text });
       last_counter = Math.max(last_counter, position);
     } else if ("note" in content) chunk.note = content.note;
-    else if ("traces" in content) chunk.traces = content.traces;
+    else if ("traces" in content) Object.assign(chunk, content);
     else last_counter = Math.max(last_counter, content.last_counter);
   }
   return { chunk, last_counter };

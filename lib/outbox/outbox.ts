@@ -50,7 +50,11 @@ export async function openOutbox(storage: KeyValueStorage, options: OutboxOption
   const progress = await openStoredValue<StreamProgress[]>(storage, "tapline.streams");
   const found = progress.found ?? [];
   const log = await ChunkLog.open(storage, Math.max(0, ...found.map((stream) => stream.acknowledged)));
-  const streams = new Streams(found, log.queued);
+  const streams = new Streams(
+    found,
+    log.chunks.flatMap((chunk) => chunk.trim_marks),
+    log.queued,
+  );
   const cards = new CardMemory(log.chunks);
   const trimmer = new Trimmer(log, streams, cards, options.acknowledged_budget_bytes);
   const journal = new Journal(log, cards, trimmer, announce);

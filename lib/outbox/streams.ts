@@ -1,4 +1,4 @@
-import type { Queued } from "./chunk";
+import type { Queued, TrimMark } from "./chunk";
 import type { Entry } from "./entries";
 
 /** A phone's entries for one event and user go up in order, under that user's authority. */
@@ -10,11 +10,13 @@ interface StreamId {
 export interface StreamProgress extends StreamId {
   /** The server has answered for every position up to this one. */
   acknowledged: number;
-  /** The highest position that is no longer on the phone. */
-  trimmed_through: number;
+  /** A restored server lacked entries that the phone had trimmed. It stays set until "Retry now". */
+  lost: boolean;
 }
 
 export interface Stream extends StreamProgress {
+  /** The highest position that is no longer on the phone. */
+  trimmed_through: number;
   /** In order of position. */
   pending: Set<Queued>;
   pending_transactions: number;
@@ -32,32 +34,40 @@ export class Streams {
   /** Positions of retried entries, by counter. */
   private readonly moved = new Map<number, number>();
 
-  constructor(progress: readonly StreamProgress[], queued: readonly Queued[]) {
+  constructor(
+    progress: readonly StreamProgress[],
+    trim_marks: readonly TrimMark[],
+    queued: readonly Queued[],
+  ) {
     for (const found of progress) Object.assign(this.of(found), found);
+    for (const mark of trim_marks) {
+      const stream = this.of(mark);
+      stream.trimmed_through = Math.max(stream.trimmed_through, mark.position);
+    }
     this.recount(queued);
   }
 
   all(): Stream[] {
-    return [...this.streams.values()].filter((stream) => stream.kept > 0);
+    return [...this.streams.values()].filter((stream) => stream.kept > 0 || stream.trimmed_through > 0);
   }
 
   of({ event_id, user_id }: StreamId): Stream {
     const key = `${event_id} ${user_id}`;
     let stream = this.streams.get(key);
     if (!stream) {
-      const progress = { event_id, user_id, acknowledged: 0, trimmed_through: 0 };
-      stream = { ...progress, pending: new Set(), pending_transactions: 0, kept: 0 };
+      const progress = { event_id, user_id, acknowledged: 0, lost: false };
+      stream = { ...progress, trimmed_through: 0, pending: new Set(), pending_transactions: 0, kept: 0 };
       this.streams.set(key, stream);
     }
     return stream;
   }
 
   progress(): StreamProgress[] {
-    return this.all().map(({ event_id, user_id, acknowledged, trimmed_through }) => ({
+    return this.all().map(({ event_id, user_id, acknowledged, lost }) => ({
       event_id,
       user_id,
       acknowledged,
-      trimmed_through,
+      lost,
     }));
   }
 

@@ -1,5 +1,6 @@
 import { succeeds } from "../storage/errors";
 import { tracesOf, type CardMemory } from "./card-memory";
+import type { Queued, TrimMark } from "./chunk";
 import { chunk_length, type ChunkLog } from "./chunk-log";
 import type { Entry } from "./entries";
 import type { Streams } from "./streams";
@@ -54,7 +55,8 @@ export class Trimmer {
         going.map(({ entry }) => entry),
         chunk.traces,
       );
-      if (!(await succeeds(this.log.change(chunk, { queued, traces })))) return;
+      const trim_marks = marksOf(going, chunk.trim_marks);
+      if (!(await succeeds(this.log.change(chunk, { queued, traces, trim_marks })))) return;
       for (const each of going) this.streams.release(each);
     }
 
@@ -85,6 +87,12 @@ export class Trimmer {
     return (entry) =>
       acknowledged(entry) && !held_shifts.has(shiftOf(entry)) && !holds.some((isNeeded) => isNeeded(entry));
   }
+}
+
+function marksOf(going: readonly Queued[], earlier: readonly TrimMark[]): TrimMark[] {
+  const marks = going.map(({ entry: { event_id, user_id }, position }) => ({ event_id, user_id, position }));
+  const rising = [...earlier, ...marks].sort((a, b) => a.position - b.position);
+  return [...new Map(rising.map((mark) => [mark.event_id + mark.user_id, mark])).values()];
 }
 
 function shiftOf({ list, body }: Entry): string | null {

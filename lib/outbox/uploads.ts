@@ -53,7 +53,7 @@ export class Uploads {
   rewind(stream: Stream, held_through: number): Promise<void> {
     return this.update(() => {
       stream.acknowledged = held_through;
-      stream.trimmed_through = Math.min(stream.trimmed_through, held_through);
+      stream.lost ||= held_through < stream.trimmed_through;
       this.streams.recount(this.parts.log.queued);
       this.parts.trimmer.reconsider();
     });
@@ -66,6 +66,7 @@ export class Uploads {
       const failed = [...this.streams.failed.values()].sort((a, b) => a.entry.counter - b.entry.counter);
       for (const queued of failed) Object.assign(queued, queue(queued.entry, log.takeCounter()));
       log.touch(new Set(failed));
+      for (const stream of this.streams.all()) stream.lost = false;
       this.streams.recount(log.queued);
     });
   }

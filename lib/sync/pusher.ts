@@ -34,8 +34,6 @@ interface Parts {
 
 /** Takes each stream up in turn, under its own user's token. */
 export class Pusher {
-  /** A restored server lacks records that this phone had already trimmed. */
-  lost_records = false;
   private readonly heard_at_ms = new Map<Stream, number>();
   private readonly sender: StreamSender;
 
@@ -82,7 +80,6 @@ export class Pusher {
       if (sent !== "answered") {
         if (restored) throw new Error("The server is not keeping what it is sent. Tell your organiser.");
         restored = true;
-        this.lost_records ||= sent === "restored_past_trim";
       }
       this.heard_at_ms.set(stream, clock.now_ms());
     } while (stream.pending.size > 0 && clock.now_ms() < end_ms);

@@ -8,8 +8,8 @@ import type { Uploads } from "../outbox/uploads";
 import type { Clock } from "../ports";
 import { BatchSize, listsOf, refusalsIn } from "./batch";
 
-/** `restored`: the server had lost some of the stream. `restored_past_trim`: so has the phone. */
-export type Sent = "answered" | "restored" | "restored_past_trim";
+/** `restored`: the server had lost some of the stream. */
+export type Sent = "answered" | "restored";
 
 export type TillReport = (stream: Stream, batch: readonly Queued[]) => PushRequest["till"];
 
@@ -38,7 +38,10 @@ export class StreamSender {
       const { results, held_through } = await this.push(stream, batch, destination);
       const refusals = refusalsIn(results, batch);
       this.size.answered(batch.length, this.clock.now_ms() - began_ms);
-      if (held_through < after) return await this.rewind(stream, held_through);
+      if (held_through < after) {
+        await this.uploads.rewind(stream, held_through);
+        return "restored";
+      }
       if (batch.length > 0) await this.uploads.acknowledge(stream, batch, refusals);
     } catch (failure) {
       if (!this.isSuspect(batch, failure)) await this.recover(batch, failure);
@@ -67,12 +70,6 @@ export class StreamSender {
     const faults = (this.faults.get(batch[0]) ?? 0) + 1;
     this.faults.set(batch[0], faults % faults_before_suspicion);
     return faults === faults_before_suspicion;
-  }
-
-  private async rewind(stream: Stream, held_through: number): Promise<Sent> {
-    const sent = held_through < stream.trimmed_through ? "restored_past_trim" : "restored";
-    await this.uploads.rewind(stream, held_through);
-    return sent;
   }
 
   private async recover(batch: readonly Queued[], failure: unknown): Promise<void> {

@@ -68,7 +68,7 @@ export function createSync({
       failures = [failure];
     }
     const problems = new Set(outbox.state.getState().pending > 0 ? failures.map(describe) : []);
-    if (pusher.lost_records) problems.add(lost_records_problem);
+    if (outbox.uploads.streams.all().some(({ lost }) => lost)) problems.add(lost_records_problem);
     state.setState({ running: false, problem: [...problems].join("\n") || null });
     if (failures.some(isBusy)) return "busy";
     return failures.some((failure) => failure instanceof Unreachable) ? "unreachable" : "settled";
@@ -78,7 +78,6 @@ export function createSync({
     state,
     now: () => scheduler.now(),
     async retry() {
-      pusher.lost_records = false;
       pusher.doubtAll();
       await outbox.uploads.retryFailed();
       await scheduler.now();

@@ -161,4 +161,20 @@ describe("a server restored from an old backup", () => {
     expect(phone.outbox.state.getState().pending).toBe(0);
     expect(phone.sync.state.getState().problem).toContain("restored from a backup");
   });
+
+  it("is reported by a phone that died just after letting records go, and still is after a restart", async () => {
+    const phone = await phoneOf(server, festival.vendor, portsBehindProxy());
+    const snapshot = await server.snapshot!();
+    await sell(phone, 100);
+    await phone.sync.now();
+    phone.ports.storage.fill();
+    await sell(phone, 1);
+
+    await restartOn({ kind: "memory", snapshot });
+    for (let start = 0; start < 2; start++) {
+      const { sync } = await startApp(server, phone.ports);
+      await sync.now();
+      expect(sync.state.getState().problem).toContain("restored from a backup");
+    }
+  });
 });
