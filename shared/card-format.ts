@@ -7,7 +7,7 @@ import { balance, cardSeq, mark } from "./schemas/fields";
 
 /** The 48 bytes on a card: the event's id, then two slots. docs/money.md gives the layout. */
 
-export const cardFormatVersion = 1;
+const cardFormatVersion = 1;
 export const headerPage = 4;
 export const slotPages = [8, 12] as const;
 export const lastCardPage = 15;

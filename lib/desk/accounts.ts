@@ -54,16 +54,17 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
     );
   }
 
-  function actOnce<Name extends ActionRoute>(name: Name, request: Request<Name>): Promise<ActionReply> {
+  /** An old unanswered request may have been carried out, and overtaken since. Then the job is still to be done. */
+  async function actOnce<Name extends ActionRoute>(
+    name: Name,
+    request: Request<Name>,
+    isDone: (card: ActionReply) => boolean,
+  ): Promise<ActionReply> {
     const action = `${name} ${cards.key().event_id} ${request.uid}`;
-    return unanswered.ask(action, (id) => accounts.act(name, { ...request, id }));
-  }
-
-  async function setBlocked(name: "blockCard" | "unblockCard", uid: string): Promise<ActionReply> {
-    const reply = await actOnce(name, { uid });
-    // An old unanswered request may have been carried out, and since been undone at another desk.
-    const undone = (reply.block_reason === null) === (name === "blockCard");
-    return undone ? actOnce(name, { uid }) : reply;
+    const ask = (): Promise<ActionReply> =>
+      unanswered.ask(action, (id) => accounts.act(name, { ...request, id }));
+    const reply = await ask();
+    return isDone(reply) ? reply : ask();
   }
 
   /** Null for a card that is behind its chain. */
@@ -113,9 +114,10 @@ export function createAccounts(core: Core, cards: Cards): Accounts {
       await askAbout(key, tag, base, { block_copy: true });
       throw declineBlocked("copied", base);
     },
-    block: (uid) => setBlocked("blockCard", uid),
-    unblock: (uid) => setBlocked("unblockCard", uid),
-    refundWithoutCard: (uid, method) => actOnce("refundWithoutCard", { uid, method }),
+    block: (uid) => actOnce("blockCard", { uid }, (card) => card.block_reason !== null),
+    unblock: (uid) => actOnce("unblockCard", { uid }, (card) => card.block_reason === null),
+    refundWithoutCard: (uid, method) =>
+      actOnce("refundWithoutCard", { uid, method }, (card) => card.cardless_minor === 0),
   };
   return accounts;
 }

@@ -1,4 +1,5 @@
 import type { PushList, PushLists } from "@/shared/schemas/sync";
+import type { ApprovedRecord } from "@/shared/schemas/transactions";
 
 /** One thing to upload, under the authority of the user who made it. */
 export type NewEntry = {
@@ -8,9 +9,14 @@ export type NewEntry = {
 /** `counter` orders the outbox, since the clock can't be trusted to. */
 export type Entry = NewEntry & { counter: number };
 
+/** Null unless the entry is a confirmed write to a card. */
+export function approvedIn(entry: Entry): ApprovedRecord | null {
+  return entry.list === "transactions" && entry.body.status === "approved" ? entry.body : null;
+}
+
 export type WriteEntry = Extract<Entry, { list: "transactions" | "unconfirmed" }>;
 
 /** It changed a card, or may have. A decline did not. */
 export function isWrite(entry: Entry): entry is WriteEntry {
-  return entry.list === "unconfirmed" || (entry.list === "transactions" && entry.body.status === "approved");
+  return entry.list === "unconfirmed" || approvedIn(entry) !== null;
 }

@@ -5,6 +5,7 @@ import type { MenuItem } from "@/shared/schemas/stall-work";
 import type { SoldItem } from "@/shared/schemas/transactions";
 
 import type { Core } from "../core-types";
+import { approvedIn } from "../outbox/entries";
 import type { BasketLine, ScreenMemory } from "../screen-memory";
 import { onSeatChange, vendorSeat } from "./seat";
 
@@ -78,8 +79,7 @@ export function createBasket(core: Core, memory: ScreenMemory): Basket {
     if (lines().length === 0 || state.getState().menu[0]?.stall_id !== stall_id) followMenu();
   });
   core.outbox.onEntry((entry) => {
-    if (entry.list !== "transactions" || entry.body.type !== "payment" || entry.body.status !== "approved")
-      return;
+    if (approvedIn(entry)?.type !== "payment") return;
     show([]);
     // Its vendor may have been signed out during the tap. Saved only with the verdict's dismissal, so that a
     // payment makes no storage write beyond its own two.

@@ -5,7 +5,7 @@ import type { ApprovedRecord } from "@/shared/schemas/transactions";
 import { totalsOf } from "@/shared/shift-totals";
 
 import type { Core } from "../core-types";
-import type { Entry } from "../outbox/entries";
+import { approvedIn, type Entry } from "../outbox/entries";
 import { addAsVendor, onSeatChange, vendorSeat } from "./seat";
 
 export interface ShiftState {
@@ -46,7 +46,7 @@ export function createShifts(core: Core): Shifts {
       if (entry.user_id !== seat?.user_id || entry.body.stall_id !== seat.stall_id) return current;
       return entry.body.closed_at ? noShift : { open: entry.body, last_sale: null };
     }
-    const record = approved(entry);
+    const record = approvedIn(entry);
     if (!record || record.shift_id !== current.open?.id) return current;
     if (record.type === "payment") return { ...current, last_sale: { record, undone: false } };
     const sale = current.last_sale?.record;
@@ -59,7 +59,7 @@ export function createShifts(core: Core): Shifts {
     const stall_id = vendorSeat(core)?.stall_id;
     const found = new Map<string | null, { shift: Shift; records: ApprovedRecord[] }>();
     for (const entry of core.outbox.entries()) {
-      const record = approved(entry);
+      const record = approvedIn(entry);
       if (record) found.get(record.shift_id)?.records.push(record);
       if (entry.list !== "shifts" || entry.body.stall_id !== stall_id) continue;
       // The outbox trims oldest first, so a shift whose opening is gone may have lost sales too.
@@ -101,8 +101,4 @@ export function createShifts(core: Core): Shifts {
         return summary ? { ...summary, closed_at } : null;
       }),
   };
-}
-
-function approved(entry: Entry): ApprovedRecord | null {
-  return entry.list === "transactions" && entry.body.status === "approved" ? entry.body : null;
 }

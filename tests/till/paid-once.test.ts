@@ -137,3 +137,17 @@ test("a phone that fills up between the note and the record never says that the 
     },
   });
 });
+
+test("a later refund without the card is not answered with an earlier one whose reply was lost", async () => {
+  const card = await desk.issue(2300);
+  await till.sell(card, 500);
+  await till.phone.sync.now();
+  till.phone.checkout.undo();
+  await till.finish(card);
+  desk.ports.network.failNext(`/cards/${card.uid}/refund`, "reply_lost");
+  await expect(desk.phone.desk.refundWithoutCard(card.uid, "cash")).rejects.toThrow("Needs connection");
+
+  await till.phone.sync.now();
+  expect((await desk.phone.desk.refundWithoutCard(card.uid, "cash")).action.amount_minor).toBe(500);
+  expect(await paidOut()).toBe(2300);
+});
