@@ -8,10 +8,9 @@ import type { Route } from "@/shared/routes";
 
 import { badRequest, describeIssues, HttpError } from "./errors";
 
-const [quote, backslash, openArray, closeArray, openObject, closeObject] = Buffer.from('"\\[]{}');
-
 /** Looks at the bytes, so that a deep body is refused before anything is built from it. */
 function refuseDeepNesting(json: Buffer): void {
+  const [quote, backslash, openArray, closeArray, openObject, closeObject] = Buffer.from('"\\[]{}');
   let depth = 0;
   for (let at = 0; at < json.length; at++) {
     const byte = json[at];

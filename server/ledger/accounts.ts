@@ -7,8 +7,8 @@ import {
   positionOf,
   statusOf,
 } from "@/shared/reconcile/position";
-import { emptyTally } from "@/shared/reconcile/reconcile";
-import { standingOf } from "@/shared/reconcile/standing";
+import { emptyTally, type Tally } from "@/shared/reconcile/reconcile";
+import { type Standing, standingOf } from "@/shared/reconcile/standing";
 import type { CardAccount } from "@/shared/schemas/cards";
 
 import { type Database, prepared } from "../db/database";
@@ -20,13 +20,27 @@ export interface CardPlace {
 
 export type Account = CardPlace & CardState;
 
-/** An account that nothing has happened to has nulls for its state. */
-export type AccountRow = CardPlace & { [Part in keyof CardState]: CardState[Part] | null };
+/** Only what differs from a blank account is stored, since every sale reads and rewrites it. */
+export interface AccountRow extends CardPlace {
+  tally: (Omit<Tally, "sums"> & { sums: Partial<Tally["sums"]> }) | null;
+  standing: Partial<Standing> | null;
+}
 
 const blankStanding = standingOf([]);
 
 export function accountOf({ event_id, uid, tally, standing }: AccountRow): Account {
-  return { event_id, uid, tally: tally ?? emptyTally, standing: standing ?? blankStanding };
+  return {
+    event_id,
+    uid,
+    tally: tally ? { ...tally, sums: Object.assign({ ...emptyTally.sums }, tally.sums) } : emptyTally,
+    standing: Object.assign({ ...blankStanding }, standing),
+  };
+}
+
+function withoutBlanks<Fields extends object>(fields: Fields, blank: Fields): Partial<Fields> {
+  const kept: Partial<Fields> = {};
+  for (const name in fields) if (fields[name] !== blank[name]) kept[name] = fields[name];
+  return kept;
 }
 
 // `where false` locks a row without writing it. Table scans are ruled out for the rest of the transaction,
@@ -94,7 +108,7 @@ export function accountUpdate(before: Account, after: Account): Record<string, u
   const findings = findingsOf(after);
   const update = {
     uid,
-    tally,
+    tally: { ...tally, sums: withoutBlanks(tally.sums, emptyTally.sums) },
     status: statusOf(block_reason),
     block_reason,
     server_balance_minor: on_cards_minor,
@@ -107,7 +121,7 @@ export function accountUpdate(before: Account, after: Account): Record<string, u
   const { link, closed_at, blocked_at } = standing;
   return {
     ...update,
-    standing,
+    standing: withoutBlanks(standing, blankStanding),
     id: link?.account_id,
     holder_label: link?.holder_label,
     search_text: link && searchable(link.holder_label),

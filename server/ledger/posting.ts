@@ -26,12 +26,15 @@ export async function post(
   now: Date,
 ): Promise<void> {
   const totals = new TotalsChange();
-  const rejudged: ChainRow[] = [];
-  const verdicts: Reconciled["verdicts"] = new Map(restatements.flatMap((card) => [...card.verdicts]));
+  const rejudged: Partial<ChainRow>[] = [];
+  const verdicts: Reconciled["verdicts"] = new Map();
+  for (const card of restatements) card.verdicts.forEach((verdict, entry) => verdicts.set(entry, verdict));
 
   function rejudge<Row extends ChainRow>(row: Row): Row {
     const verdict = verdicts.get(row);
-    return verdict ? { ...row, ...judgedAs(verdict) } : row;
+    if (!verdict) return row;
+    const { status, conflict_reason } = judgedAs(verdict);
+    return { ...row, status, conflict_reason };
   }
 
   const rows = added.map(rejudge);
@@ -43,8 +46,9 @@ export async function post(
     totals.countCard(before, after);
     for (const was of stored) {
       const row = rejudge(was);
-      if (row.status === was.status && row.conflict_reason === was.conflict_reason) continue;
-      rejudged.push(row);
+      const { id, unconfirmed, status, conflict_reason } = row;
+      if (status === was.status && conflict_reason === was.conflict_reason) continue;
+      rejudged.push({ id, unconfirmed, status, conflict_reason });
       totals.countStatus(was, -1);
       totals.countStatus(row, 1);
     }

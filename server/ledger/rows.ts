@@ -28,7 +28,8 @@ export type ChainRow = Entry & Judged & Pick<LedgerRow, "stall_id">;
 
 export function recordRow(record: PhoneRecord): LedgerRow {
   const status = record.status === "declined" ? "declined" : null;
-  return { ...record, status, conflict_reason: null, unconfirmed: false, attempted_type: null };
+  // New fields go first, since V8 is slow to add them after a spread.
+  return { conflict_reason: null, unconfirmed: false, attempted_type: null, ...record, status };
 }
 
 export function unconfirmedRow(write: CardWrite): LedgerRow {

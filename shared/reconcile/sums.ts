@@ -4,5 +4,8 @@ export function addInto<Key extends string>(
   more: Readonly<Partial<Record<NoInfer<Key>, number>>>,
   sign: 1 | -1 = 1,
 ): void {
-  for (const key of Object.keys(more) as Key[]) sums[key] += sign * (more[key] ?? 0);
+  for (const key in more) {
+    const figure = more[key];
+    if (figure) sums[key] += sign * figure;
+  }
 }
