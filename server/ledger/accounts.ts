@@ -22,17 +22,18 @@ export type Account = CardPlace & CardState;
 
 /** Only what differs from a blank account is stored, since every sale reads and rewrites it. */
 export interface AccountRow extends CardPlace {
-  tally: (Omit<Tally, "sums"> & { sums: Partial<Tally["sums"]> }) | null;
+  tally: (Partial<Omit<Tally, "sums">> & { sums: Partial<Tally["sums"]> }) | null;
   standing: Partial<Standing> | null;
 }
 
 const blankStanding = standingOf([]);
 
 export function accountOf({ event_id, uid, tally, standing }: AccountRow): Account {
+  const sums = Object.assign({ ...emptyTally.sums }, tally?.sums);
   return {
     event_id,
     uid,
-    tally: tally ? { ...tally, sums: Object.assign({ ...emptyTally.sums }, tally.sums) } : emptyTally,
+    tally: Object.assign({ ...emptyTally }, tally, { sums }),
     standing: Object.assign({ ...blankStanding }, standing),
   };
 }
@@ -108,7 +109,7 @@ export function accountUpdate(before: Account, after: Account): Record<string, u
   const findings = findingsOf(after);
   const update = {
     uid,
-    tally: { ...tally, sums: withoutBlanks(tally.sums, emptyTally.sums) },
+    tally: { ...withoutBlanks(tally, emptyTally), sums: withoutBlanks(tally.sums, emptyTally.sums) },
     status: statusOf(block_reason),
     block_reason,
     server_balance_minor: on_cards_minor,

@@ -1,9 +1,10 @@
-import { reconcile, reconcileFromScratch } from "@/shared/reconcile/reconcile";
+import { reconcile, type Reconciled, reconcileFromScratch } from "@/shared/reconcile/reconcile";
+import { tipFor } from "@/shared/reconcile/tip";
 import { isUndo } from "@/shared/shift-totals";
 
 import type { Database } from "../db/database";
 import { type Account, lockAccounts } from "./accounts";
-import { readSurroundings, readWholeChain } from "./chains";
+import { readKnown, readNearby, readWholeChain } from "./chains";
 import { groupBy } from "./group-by";
 import { duplicate, idTaken, type Outcome, type Refusal, refused, stored } from "./outcomes";
 import { post, type Restatement } from "./posting";
@@ -27,19 +28,42 @@ function undoFault(undo: LedgerRow, known: Map<string, LedgerRow>): Refusal | nu
   return matches ? null : refused(403, "reverses_id: an undo must give back exactly the sale just before it");
 }
 
+function restated(before: Account, stored: ChainRow[], { tally, verdicts }: Reconciled): Restatement {
+  return { before, after: { ...before, tally }, stored, verdicts };
+}
+
+/** Reads as little of each card's chain as will do: none of it, the part around the arrivals, or all. */
 async function restate(
   tx: Database,
-  before: Account,
-  nearby: ChainRow[],
-  arriving: LedgerRow[],
-): Promise<Restatement> {
-  let stored = nearby;
-  let reconciled = reconcile(before.tally, nearby, arriving, before.standing.spans);
-  if (reconciled.needs_whole_chain) {
-    stored = await readWholeChain(tx, before);
-    reconciled = reconcileFromScratch([...stored, ...arriving], before.standing.spans);
+  event_id: string,
+  accounts: Account[],
+  added: LedgerRow[],
+): Promise<Restatement[]> {
+  const writes = added.filter(({ status }) => status !== "declined");
+  const unsettled = groupBy(writes, ({ card_uid }) => card_uid);
+  const restatements: Restatement[] = [];
+
+  for (const account of accounts) {
+    const arriving = unsettled.get(account.uid);
+    const tip = arriving && tipFor(account.tally, arriving);
+    if (!tip) continue;
+    restatements.push(restated(account, [], reconcile(account.tally, tip, arriving, account.standing.spans)));
+    unsettled.delete(account.uid);
   }
-  return { before, after: { ...before, tally: reconciled.tally }, stored, verdicts: reconciled.verdicts };
+
+  const nearby = await readNearby(tx, event_id, unsettled);
+  for (const account of accounts) {
+    const arriving = unsettled.get(account.uid);
+    if (!arriving) continue;
+    let stored = nearby.get(account.uid)!;
+    let reconciled = reconcile(account.tally, stored, arriving, account.standing.spans);
+    if (reconciled.needs_whole_chain) {
+      stored = await readWholeChain(tx, account);
+      reconciled = reconcileFromScratch([...stored, ...arriving], account.standing.spans);
+    }
+    restatements.push(restated(account, stored, reconciled));
+  }
+  return restatements;
 }
 
 /** Stores the uploads that are new and reconciles their cards. `tx` must come from `inPosting`. */
@@ -50,12 +74,12 @@ export async function bookRecords(
   now: Date,
 ): Promise<Outcome[]> {
   if (uploads.length === 0) return [];
-  const uids = new Set(uploads.map(({ card_uid }) => card_uid));
+  const uids = [...new Set(uploads.map(({ card_uid }) => card_uid))];
   await lockAccounts(
     tx,
-    [...uids].map((uid) => ({ event_id, uid })),
+    uids.map((uid) => ({ event_id, uid })),
   );
-  const { accounts, nearby, named } = await readSurroundings(tx, event_id, uploads);
+  const { accounts, named } = await readKnown(tx, event_id, uids, uploads);
 
   const known = new Map(named.map((row) => [keyOf(row.id, row.unconfirmed), row]));
   const added: LedgerRow[] = [];
@@ -71,13 +95,6 @@ export async function bookRecords(
   });
   if (added.length === 0) return outcomes;
 
-  const writes = added.filter(({ status }) => status !== "declined");
-  const byCard = groupBy(writes, ({ card_uid }) => card_uid);
-  const restatements: Restatement[] = [];
-  for (const account of accounts) {
-    const arriving = byCard.get(account.uid);
-    if (arriving) restatements.push(await restate(tx, account, nearby.get(account.uid)!, arriving));
-  }
-  await post(tx, event_id, added, restatements, now);
+  await post(tx, event_id, added, await restate(tx, event_id, accounts, added), now);
   return outcomes;
 }

@@ -18,24 +18,20 @@ export function readWholeChain(db: Database, { event_id, uid }: CardPlace): Prom
   return db.query<ChainRow>(whole, [event_id, uid]);
 }
 
-// `offset 0` keeps each look-up an index probe of its own.
-const around = prepared(`
+// In both statements, `offset 0` keeps each look-up an index probe of its own.
+const known = prepared(`
   select
     (select json_agg(account) from unnest($2::text[]) as card (uid), lateral (
-      select event_id, uid, tally, standing from card_accounts
+      select uid, tally, standing from card_accounts
       where uid = card.uid and event_id = $1 offset 0) as account) as accounts,
-    (select json_agg(entry)
-      from json_to_recordset($3) as stretch (uid text, from_seq int, to_seq int), lateral (
-        select ${chainColumns} from transactions
-        where card_uid = stretch.uid and event_id = $1 and card_seq between from_seq and to_seq
-          and status is distinct from 'declined' offset 0) as entry) as nearby,
-    (select json_agg(transactions) from transactions where id = any($4::uuid[])) as named`);
+    (select json_agg(transactions) from transactions where id = any($3::uuid[])) as named`);
 
-interface AroundRow {
-  accounts: AccountRow[] | null;
-  nearby: (ChainRow & { card_uid: string })[] | null;
-  named: LedgerRow[] | null;
-}
+const around = prepared(`
+  select json_agg(entry) as nearby
+  from json_to_recordset($2) as stretch (uid text, from_seq int, to_seq int), lateral (
+    select ${chainColumns} from transactions
+    where card_uid = stretch.uid and event_id = $1 and card_seq between from_seq and to_seq
+      and status is distinct from 'declined' offset 0) as entry`);
 
 /** JSON from the database has its own way of writing a time. */
 function withPlainTimes<Row extends ChainRow>(rows: Row[] | null): Row[] {
@@ -43,39 +39,48 @@ function withPlainTimes<Row extends ChainRow>(rows: Row[] | null): Row[] {
   return rows ?? [];
 }
 
-export interface Surroundings {
+export interface Known {
   accounts: Account[];
-  /** By card, the stored entries that the uploads can bear on. */
-  nearby: Map<string, ChainRow[]>;
   /** The stored rows that have an upload's id, or that an upload reverses. */
   named: LedgerRow[];
 }
 
-/** Everything needed to book these uploads. One round trip, unless unconfirmed writes lie next to them. */
-export async function readSurroundings(
+/** The cards' accounts must be locked. */
+export async function readKnown(
   tx: Database,
   event_id: string,
+  uids: string[],
   uploads: LedgerRow[],
-): Promise<Surroundings> {
-  const byCard = groupBy(uploads, ({ card_uid }) => card_uid);
-  const ids = uploads.flatMap(({ id, reverses_id }) => (reverses_id ? [id, reverses_id] : id));
-  const found: Surroundings = { accounts: [], nearby: new Map(), named: [] };
+): Promise<Known> {
+  const ids = uploads.map(({ id }) => id);
+  for (const { reverses_id } of uploads) if (reverses_id) ids.push(reverses_id);
+  const [{ accounts, named }] = await tx.query<{
+    accounts: Omit<AccountRow, "event_id">[];
+    named: LedgerRow[] | null;
+  }>(known, [event_id, uids, ids]);
+  return { accounts: accounts.map((row) => accountOf({ event_id, ...row })), named: withPlainTimes(named) };
+}
 
-  let uids = [...byCard.keys()];
+/** By card, the stored entries that its arrivals can bear on. One round trip, unless unconfirmed writes lie there. */
+export async function readNearby(
+  tx: Database,
+  event_id: string,
+  arriving: Map<string, LedgerRow[]>,
+): Promise<Map<string, ChainRow[]>> {
+  const found = new Map<string, ChainRow[]>();
+  let uids = [...arriving.keys()];
   for (let reach = 1; uids.length > 0; reach = Math.min(reach * 8, limits.card_seq_max + 1)) {
     const stretches = new Map<string, Stretch[]>(
-      uids.map((uid) => [uid, stretchesAround(byCard.get(uid)!, reach)]),
+      uids.map((uid) => [uid, stretchesAround(arriving.get(uid)!, reach)]),
     );
     const wanted = [...stretches].flatMap(([uid, ofCard]) => ofCard.map((stretch) => ({ uid, ...stretch })));
-    const first = reach === 1;
-    const values = [event_id, first ? uids : [], JSON.stringify(wanted), first ? ids : []];
-    const [row] = await tx.query<AroundRow>(around, values);
-
-    found.accounts.push(...(row.accounts ?? []).map(accountOf));
-    found.named.push(...withPlainTimes(row.named));
-    const nearby = groupBy(withPlainTimes(row.nearby), ({ card_uid }) => card_uid);
-    for (const uid of uids) found.nearby.set(uid, nearby.get(uid) ?? []);
-    uids = uids.filter((uid) => !reachFarEnough(stretches.get(uid)!, found.nearby.get(uid)!));
+    const [{ nearby }] = await tx.query<{ nearby: (ChainRow & { card_uid: string })[] | null }>(around, [
+      event_id,
+      JSON.stringify(wanted),
+    ]);
+    const byCard = groupBy(withPlainTimes(nearby), ({ card_uid }) => card_uid);
+    for (const uid of uids) found.set(uid, byCard.get(uid) ?? []);
+    uids = uids.filter((uid) => !reachFarEnough(stretches.get(uid)!, found.get(uid)!));
   }
   return found;
 }

@@ -9,6 +9,8 @@ export interface Tally {
   last: { card_seq: number; balance_minor: number; verdict: Verdict };
   last_approved: { card_seq: number; balance_minor: number };
   refunded_seq: number | null;
+  /** The highest `card_seq` of an unconfirmed write, or 0. */
+  unconfirmed_seq: number;
 }
 
 export const emptyTally: Tally = {
@@ -16,6 +18,7 @@ export const emptyTally: Tally = {
   last: { card_seq: 0, balance_minor: 0, verdict: "approved" },
   last_approved: { card_seq: 0, balance_minor: 0 },
   refunded_seq: null,
+  unconfirmed_seq: 0,
 };
 
 export interface Reconciled {
@@ -43,8 +46,9 @@ export function reconcile(
   at_desk?: Sighting,
 ): Reconciled {
   const tally = { ...earlier, sums: { ...earlier.sums } };
-  for (const { card_seq } of arriving.filter(refundsCard)) {
-    tally.refunded_seq = Math.min(card_seq, tally.refunded_seq ?? card_seq);
+  for (const entry of arriving) {
+    if (entry.unconfirmed) tally.unconfirmed_seq = Math.max(tally.unconfirmed_seq, entry.card_seq ?? 0);
+    if (refundsCard(entry)) tally.refunded_seq = Math.min(entry.card_seq, tally.refunded_seq ?? Infinity);
   }
 
   const before = judge(nearby, { spans, refunded_seq: earlier.refunded_seq });

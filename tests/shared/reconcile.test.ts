@@ -10,8 +10,9 @@ import { blockReasonOf, closingOf, findingsOf, payoutOf, positionOf } from "@/sh
 import { emptyTally, reconcile, reconcileFromScratch } from "@/shared/reconcile/reconcile";
 import { standingOf, type Deed } from "@/shared/reconcile/standing";
 import { reachFarEnough, stretchesAround } from "@/shared/reconcile/stretches";
+import { tipFor } from "@/shared/reconcile/tip";
 
-import { atMinute, inAnyBatches, troubledWrites, writeAfter } from "../support/card-writes";
+import { atMinute, inAnyBatches, inBatches, troubledWrites, writeAfter } from "../support/card-writes";
 
 function cardWith(entries: Entry[], deeds: Deed[] = []) {
   const standing = standingOf(deeds);
@@ -112,13 +113,19 @@ describe("any night", () => {
     }
   }
 
-  it("comes out the same batch by batch as from scratch", () => {
-    const check = fc.property(troubledWrites.chain(inAnyBatches), (batches) => {
+  it.each([
+    ["in any order", troubledWrites.chain(inAnyBatches)],
+    ["in the order made", troubledWrites.chain(inBatches)],
+  ])("comes out the same batch by batch as from scratch, %s", (_order, nights) => {
+    let tips_used = 0;
+    const check = fc.property(nights, (batches) => {
       const stored: Entry[] = [];
       const verdicts = new Map<Entry, Verdict>();
       let tally = emptyTally;
       for (const arriving of batches) {
-        const step = reconcile(tally, nearbyOf(stored, arriving), arriving, spans);
+        const tip = tipFor(tally, arriving);
+        tips_used += tip?.length ?? 0;
+        const step = reconcile(tally, tip ?? nearbyOf(stored, arriving), arriving, spans);
         stored.push(...arriving);
         const whole = reconcileFromScratch(stored, spans);
         tally = step.needs_whole_chain ? whole.tally : step.tally;
@@ -130,6 +137,7 @@ describe("any night", () => {
       }
     });
     fc.assert(check, { seed: 4, numRuns: 1500 });
+    expect(tips_used).toBeGreaterThan(100);
   });
 
   it("leaves every cent that reached the card with a place or a cause", () => {

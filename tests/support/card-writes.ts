@@ -76,19 +76,19 @@ export const troubledWrites = fc.array(tap, { maxLength: 24, size: "max" }).map(
   return uploaded;
 });
 
-/** The items in any order, cut into batches of any size. */
-export function inAnyBatches<Item>(items: Item[]) {
-  return fc
-    .tuple(
-      fc.shuffledSubarray(items, { minLength: items.length }),
-      fc.array(fc.boolean(), { minLength: items.length, maxLength: items.length }),
-    )
-    .map(([shuffled, cuts]) => {
-      const batches: Item[][] = [];
-      shuffled.forEach((item, index) => {
-        if (index === 0 || cuts[index]) batches.push([]);
-        batches.at(-1)!.push(item);
-      });
-      return batches;
+/** The items, cut into batches of any size. */
+export function inBatches<Item>(items: Item[]) {
+  return fc.array(fc.boolean(), { minLength: items.length, maxLength: items.length }).map((cuts) => {
+    const batches: Item[][] = [];
+    items.forEach((item, index) => {
+      if (index === 0 || cuts[index]) batches.push([]);
+      batches.at(-1)!.push(item);
     });
+    return batches;
+  });
+}
+
+/** The same, in any order. */
+export function inAnyBatches<Item>(items: Item[]) {
+  return fc.shuffledSubarray(items, { minLength: items.length }).chain(inBatches);
 }
