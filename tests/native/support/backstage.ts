@@ -3,7 +3,7 @@ import { setUpFestival, startTestServer } from "../../support/server";
 
 /**
  * Runs in a process of its own, since the real server can't run inside Jest's React Native. For each menu that it
- * is sent, it sets up a real event, and answers with what a vendor's phone holds once its shift is open.
+ * is sent, it sets up a real event, and answers with what the desk's phone holds, and a vendor's once its shift is open.
  */
 
 const starting = startTestServer();
@@ -16,7 +16,11 @@ process.on("message", async (menu: { name: string; price_minor: number; category
   for (const item of menu) await till.phone.menu.add(item);
   await desk.phone.sync.now();
   await till.phone.sync.now();
-  process.send({ cards, stored: [...till.ports.storage.values], secrets: [...till.ports.secrets.values] });
+  const heldBy = ({ ports }: Handset) => ({
+    stored: [...ports.storage.values],
+    secrets: [...ports.secrets.values],
+  });
+  process.send({ cards, till: heldBy(till), desk: heldBy(desk) });
 });
 
 process.on("disconnect", async () => (await starting).close());

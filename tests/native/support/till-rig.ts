@@ -28,21 +28,32 @@ export const pass = (time_ms: number) => act(() => jest.advanceTimersByTimeAsync
 export const press = (name: string | RegExp) => userEvent.press(screen.getByRole("button", { name }));
 
 /** The whole app, started with no signal on a phone that worked this real event's stall before. */
-export async function startAtTill(menu) {
+export const startAtTill = (menu) => startAt("till", menu, "No sales yet");
+
+/** The same, on an admin's phone. */
+export const startAtDesk = () => startAt("desk", [], "Try again");
+
+async function startAt(place: "till" | "desk", menu, first_words: string) {
   backstage.send(menu);
-  const [{ cards, stored, secrets }] = await once(backstage, "message");
+  const [{ cards, ...phones }] = await once(backstage, "message");
+  const { stored, secrets } = phones[place];
   const device = openDevice();
   const { ports } = device;
   for (const [key, value] of stored) await ports.storage.setItem(key, value);
   for (const [key, value] of secrets) await ports.secrets.setItem(key, value);
   let signal = false;
-  ports.network.adapter = (request) => (signal ? overHttp(request) : Promise.reject(new Error("No signal")));
+  const requests: Promise<unknown>[] = [];
+  ports.network.adapter = (request) => {
+    if (!signal) return Promise.reject(new Error("No signal"));
+    requests.push(overHttp(request));
+    return requests.at(-1);
+  };
 
   const phone = await openPhone(device);
   // The app opens its phone once a process, and each test has a new one.
   jest.spyOn(opening, "useOpenPhone").mockReturnValue({ stage: "open", phone });
   renderRouter("./app");
-  await screen.findByText("No sales yet", {}, { timeout: 60_000 });
+  await screen.findByText(first_words, {}, { timeout: 60_000 });
   await pass(1000);
 
   const [guest_a, guest_c] = cards.map((image) => EmulatedTag.load(image, () => 0.4));
@@ -52,6 +63,13 @@ export async function startAtTill(menu) {
     guest_c,
     balanceOn: (card) =>
       currentSlot(decodeSlots(phone.replica.key(), card.uid, card.peek(4, 15))).slot.balance_minor,
+    /** The clock is fake and the server is real, so time passes only while no request is under way. */
+    async awaitServer() {
+      do {
+        await act(() => Promise.allSettled(requests.splice(0)));
+        await pass(20);
+      } while (requests.length > 0);
+    },
     async syncWithSignal() {
       signal = true;
       await act(() => phone.sync.now());
