@@ -47,7 +47,7 @@ async function play(world: World): Promise<Pick<Result, "conflicts" | "unexplain
 
   await sellAllEvening(world);
   await syncEveryone(world);
-  declareLosses(world, lost, exposure);
+  await declareLosses(world, lost, exposure);
   audit(diary, await readReports(organiser, event_id), { clean: !plan.rough, refunded: false });
   // The second audit would repeat the first one's complaints.
   if (diary.violations.length === 0) await payEveryoneOut(world);

@@ -1,6 +1,6 @@
 import type { CardAccount } from "@/shared/schemas/cards";
 import type { Finding, FindingKind } from "@/shared/schemas/reports";
-import type { Transaction } from "@/shared/schemas/transactions";
+import type { ConflictReason, Transaction } from "@/shared/schemas/transactions";
 
 import { placeOf, type Write } from "./chip-watch";
 import type { CardStory, Diary, Tick } from "./diary";
@@ -9,6 +9,8 @@ import type { CardStory, Diary, Tick } from "./diary";
 export interface CardPages {
   /** Its rows that have a `card_seq`, declines aside. */
   rows: Transaction[];
+  /** What a replacement moved to it. The guest's own sum shows whether that was right. */
+  transferred_minor: number;
   account: CardAccount;
   kinds: Finding["kinds"];
 }
@@ -18,6 +20,8 @@ export interface CardAudit {
   ticks: Tick[];
   /** No record is missing, and it was neither copied nor closed too soon. */
   whole: boolean;
+  /** Its part of the books' `paid_after_block`. */
+  after_block_minor: number;
   /** Money that reached it with no green tick. */
   windfall_minor: number;
 }
@@ -91,7 +95,7 @@ function checkStatuses(diary: Diary, story: CardStory, booked: Map<Write, Transa
     const tick = story.ticks.get(write);
     const banned = ({ stamped_ms }: Tick): boolean =>
       seq > refund_seq || story.bans.some((ban) => ban.from_ms < stamped_ms && stamped_ms < ban.until_ms);
-    let expected: Transaction["conflict_reason"] = null;
+    let expected: ConflictReason | null = null;
     if (taken.has(seq)) expected = "duplicate";
     else if (tick?.kind === "sale" && banned(tick)) expected = "blocked";
     else if (seq > 1 && !seqs.has(seq - 1)) expected = "gap";
@@ -104,7 +108,19 @@ function checkStatuses(diary: Diary, story: CardStory, booked: Map<Write, Transa
   }
 }
 
-export function auditCard(diary: Diary, story: CardStory, { rows, account, kinds }: CardPages): CardAudit {
+/** At no point has the desk given back more than was taken with no tick. */
+function checkRepayments(diary: Diary, { uid, watches, ticks }: CardStory, transferred_minor: number): void {
+  let due_minor = transferred_minor;
+  for (const write of watches[0].history) {
+    const tick = ticks.get(write);
+    due_minor += tick ? Math.min(tick.given_minor - write.change_minor, 0) : Math.max(-write.change_minor, 0);
+    if (due_minor < 0)
+      return diary.check(false, 3, () => `${tick?.id} gave ${uid} ${-due_minor} that it wasn't owed`);
+  }
+}
+
+export function auditCard(diary: Diary, story: CardStory, pages: CardPages): CardAudit {
+  const { rows, account, kinds } = pages;
   const { uid, watches, ticks } = story;
   const booked = match(diary, story, rows);
   checkStatuses(diary, story, booked);
@@ -118,19 +134,21 @@ export function auditCard(diary: Diary, story: CardStory, { rows, account, kinds
   diary.same(5, `The balance of ${uid}`, account.server_balance_minor, story.closed ? 0 : accepted_minor);
   diary.same(5, `"Waiting for a till" on ${uid}`, found("waiting_for_till") !== null, seqs.size < last_seq);
 
+  // A last write that is in conflict holds its change back from the balance, under the conflict's cause.
+  const last = [...booked].find(([{ seq }, row]) => seq === last_seq && row.conflict_reason !== "duplicate");
+  const heldBack = (reason: ConflictReason): number =>
+    !story.closed && last?.[1].conflict_reason === reason ? last[0].balance_minor - accepted_minor : 0;
+
   const [{ history }] = watches;
   const missing = history.filter((write) => write.seq < last_seq && !booked.has(write));
   if (watches.length === 1) {
+    checkRepayments(diary, story, pages.transferred_minor);
     diary.check(
       !found("mismatch") && found("copied_card") === null,
       6,
       () => `${uid} is wrongly called a copy`,
     );
-    const last = history[last_seq - 1];
-    // Until its gap is filled, the books don't accept the last balance either.
-    const held_back = !story.closed && booked.get(last)?.conflict_reason === "gap";
-    const expected =
-      (held_back ? last.balance_minor - accepted_minor : 0) - sum(missing, (w) => w.change_minor);
+    const expected = heldBack("gap") - sum(missing, (write) => write.change_minor);
     diary.same(4, `What ${uid} is waiting for`, found("waiting_for_till") ?? 0, expected);
   } else if (seqs.size < booked.size) {
     const caught = account.block_reason !== null && found("copied_card") !== null;
@@ -142,6 +160,7 @@ export function auditCard(diary: Diary, story: CardStory, { rows, account, kinds
   return {
     ticks: in_books,
     whole: complete && watches.length === 1 && !story.closed_too_soon,
+    after_block_minor: heldBack("blocked"),
     windfall_minor: sum(history, (write) => (ticks.has(write) ? 0 : Math.max(write.change_minor, 0))),
   };
 }

@@ -23,17 +23,17 @@ function given(ticks: Iterable<Tick>, ...kinds: Tick["kind"][]): number {
   return sum(ticks, (tick) => (kinds.length === 0 || kinds.includes(tick.kind) ? tick.given_minor : 0));
 }
 
-/** Everything that a guest has paid and not received must be somewhere in the books. Gives what they don't place. */
-function auditGuest(diary: Diary, guest: string, cards: Card[], { refunded }: Expectations): number {
+/** Everything that a guest has paid and not received must be somewhere in the books. */
+function auditGuest(diary: Diary, guest: string, cards: Card[], { refunded }: Expectations): void {
   const cardless_minor = sum(cards, ({ story }) => story.refunded_minor);
   const booked_minor = sum(cards, ({ ticks }) => given(ticks)) - cardless_minor;
-  const placed_minor = sum(cards, ({ account, kinds }) => {
-    const unexplained = kinds.filter(({ kind }) => kind !== "owed" && kind !== "paid_after_block");
-    return account.server_balance_minor + account.owed_minor + sum(unexplained, (kind) => kind.amount_minor);
+  const placed_minor = sum(cards, ({ account, kinds, after_block_minor }) => {
+    // The finding `paid_after_block` gives the payments themselves, not their effect on the balance.
+    const causes = kinds.filter(({ kind }) => kind !== "owed" && kind !== "paid_after_block");
+    const unexplained_minor = after_block_minor + sum(causes, (cause) => cause.amount_minor);
+    return account.server_balance_minor + account.owed_minor + unexplained_minor;
   });
-  // A card's findings give its payments after a block, and only the event's sum has their effect on its balance.
-  const paid_after_block = cards.some(({ rows }) => rows.some((row) => row.conflict_reason === "blocked"));
-  if (!paid_after_block) diary.same(3, `What the books hold for ${guest}`, placed_minor, booked_minor);
+  diary.same(3, `What the books hold for ${guest}`, placed_minor, booked_minor);
 
   const purse_minor = sum(cards, ({ story }) => given(story.ticks.values())) - cardless_minor;
   const whole = cards.every((card) => card.whole);
@@ -46,20 +46,16 @@ function auditGuest(diary: Diary, guest: string, cards: Card[], { refunded }: Ex
       () => `${guest} got ${-purse_minor} more than they paid`,
     );
   }
-  if (whole && !paid_after_block) {
-    const open = cards.flatMap(({ kinds }) => kinds).filter(({ kind }) => kind !== "owed");
+  if (whole) {
+    const open = cards
+      .flatMap(({ kinds }) => kinds)
+      .filter(({ kind }) => kind !== "owed" && kind !== "paid_after_block");
     diary.check(open.length === 0, 5, () => `${guest} has findings with no cause: ${JSON.stringify(open)}`);
   }
   if (whole && refunded) diary.check(purse_minor <= 0, 3, () => `${guest} went home ${purse_minor} short`);
-  return booked_minor - placed_minor;
 }
 
-function auditTotals(
-  diary: Diary,
-  cards: Card[],
-  { books, dashboard, rows }: Reports,
-  unplaced_minor: number,
-): void {
+function auditTotals(diary: Diary, cards: Card[], { books, dashboard, rows }: Reports): void {
   const ticks = cards.flatMap((card) => card.ticks);
   const sold = (some: Tick[]): number => 0 - given(some, "sale", "undo");
   const paid_in_minor = given(ticks, "topup", "reversal");
@@ -86,7 +82,7 @@ function auditTotals(
       5,
       `The books' ${cause}`,
       amount_minor,
-      cause === "paid_after_block" ? unplaced_minor : listed_minor,
+      cause === "paid_after_block" ? sum(cards, (card) => card.after_block_minor) : listed_minor,
     );
   }
 
@@ -118,6 +114,7 @@ function auditTotals(
 export function audit(diary: Diary, reports: Reports, expectations: Expectations): void {
   const onCard = ({ status, card_seq }: Transaction): boolean => status !== "declined" && card_seq !== null;
   const rows = grouped(reports.rows.filter(onCard), ({ card_uid }) => card_uid);
+  const transfers = reports.rows.filter(({ type, card_seq }) => type === "adjustment" && card_seq === null);
   const cards: Card[] = [];
   for (const story of diary.cards.values()) {
     const account = reports.accounts.find(({ uid }) => uid === story.uid);
@@ -125,13 +122,16 @@ export function audit(diary: Diary, reports: Reports, expectations: Expectations
     diary.check(account !== undefined || !used, 4, () => `${story.uid} has been used, but has no account`);
     if (!account) continue;
     const kinds = reports.findings.find(({ card_uid }) => card_uid === story.uid)?.kinds ?? [];
-    const pages = { account, kinds, rows: rows.get(story.uid) ?? [] };
+    const transferred_minor = sum(transfers, (row) =>
+      row.card_uid === story.uid ? Math.max(-row.settles_minor, 0) : 0,
+    );
+    const pages = { account, kinds, transferred_minor, rows: rows.get(story.uid) ?? [] };
     cards.push({ story, ...pages, ...auditCard(diary, story, pages) });
   }
 
   const guests = grouped(cards, ({ story }) => story.guest);
-  const unplaced_minor = sum(guests, ([guest, own]) => auditGuest(diary, guest, own, expectations));
-  auditTotals(diary, cards, reports, unplaced_minor);
+  for (const [guest, own] of guests) auditGuest(diary, guest, own, expectations);
+  auditTotals(diary, cards, reports);
 
   if (!expectations.clean) return;
   diary.same(

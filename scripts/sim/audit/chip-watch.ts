@@ -5,6 +5,8 @@ import { createHmac } from "node:crypto";
 export interface Chip {
   uid: string;
   peek(first: number, last: number): Uint8Array;
+  /** The emulator's whole state, as JSON. */
+  save(): string;
 }
 
 /** One change of a wristband's balance that really happened. */
@@ -32,6 +34,10 @@ function validSlots(chip: Chip, card_key: Buffer): Slot[] {
     return [{ mark, balance_minor: cells.readInt32BE(start + 4), seq: cells.readUInt32BE(start + 8) }];
   });
   return slots.sort((a, b) => a.seq - b.seq);
+}
+
+export function hasUnstableBits(chip: Chip): boolean {
+  return JSON.parse(chip.save()).weak_bits.length > 0;
 }
 
 export function placeOf({ seq, mark }: Pick<Write, "seq" | "mark">): string {

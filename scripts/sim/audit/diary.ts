@@ -1,4 +1,4 @@
-import { type Chip, ChipWatch, type Write } from "./chip-watch";
+import { type Chip, ChipWatch, hasUnstableBits, type Write } from "./chip-watch";
 
 /** A green screen, as the guest and the operator saw it. */
 export interface Tick {
@@ -29,7 +29,7 @@ export interface CardStory {
 }
 
 /** The six promises of docs/money.md, by number. */
-export type Promise = 1 | 2 | 3 | 4 | 5 | 6;
+type PromiseNumber = 1 | 2 | 3 | 4 | 5 | 6;
 
 /** All that the auditor knows: what people paid, received and saw, and what is on their wristbands. */
 export class Diary {
@@ -42,11 +42,11 @@ export class Diary {
 
   constructor(private readonly card_key: Buffer) {}
 
-  check(holds: boolean, promise: Promise, complaint: () => string): void {
+  check(holds: boolean, promise: PromiseNumber, complaint: () => string): void {
     if (!holds) this.violations.push(`Promise ${promise}: ${complaint()}`);
   }
 
-  same(promise: Promise, what: string, found: unknown, expected: unknown): void {
+  same(promise: PromiseNumber, what: string, found: unknown, expected: unknown): void {
     this.check(found === expected, promise, () => `${what} is ${found}, and should be ${expected}`);
   }
 
@@ -76,6 +76,16 @@ export class Diary {
     if (!watch) return;
     const readable = watch.look(chip, this.card_key, phone, at_ms);
     this.check(readable || watch.history.length === 0, 2, () => `${phone} left ${chip.uid} unreadable`);
+  }
+
+  /** An honest guest is turned away only for a reason that is true. */
+  red(chip: Chip, reason: string): void {
+    if (!this.watches.get(chip)?.history.length) return;
+    const what = (): string => `${chip.uid} was declined as "${reason}" with no cause`;
+    // The manual's limit: a second tear over a slot that the first left unstable.
+    if (reason === "Card unreadable") this.check(hasUnstableBits(chip), 2, what);
+    if (reason === "Card out of date") this.check(this.story(chip).watches.length > 1, 6, what);
+    this.check(reason !== "Not a card of this event", 2, what);
   }
 
   /** An app that died with a green screen up shows that screen again. */

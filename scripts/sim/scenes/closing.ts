@@ -56,9 +56,8 @@ export async function payEveryoneOut(world: World): Promise<void> {
     });
   }
   for (const guest of world.guests) {
-    if (guest.stage === "present" || diary.history(guest.band.chip).length > 0) {
-      if (guest.stage !== "left") await askForRefund(world, guest);
-    }
+    const linked = guest.stage !== "arriving" || diary.history(guest.band.chip).length > 0;
+    if (linked && guest.stage !== "left") await askForRefund(world, guest);
   }
   await syncEveryone(world, world.desks);
 

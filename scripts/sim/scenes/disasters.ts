@@ -63,8 +63,8 @@ export function losePhone(world: World): Post {
 }
 
 /** Tells the auditor whose records may be missing, and from when. */
-export function declareLosses(world: World, lost: Post | null, exposure: Exposure): void {
-  const { diary, restored_ms } = world;
+export async function declareLosses(world: World, lost: Post | null, exposure: Exposure): Promise<void> {
+  const { diary, restored_ms, organiser, event_id } = world;
   for (const [{ handset }, from_ms] of exposure) {
     if (handset.warned_of_loss) diary.losses.set(handset.name, { from_ms, until_ms: restored_ms });
   }
@@ -72,4 +72,8 @@ export function declareLosses(world: World, lost: Post | null, exposure: Exposur
   const resent = lost.cleared_ms > restored_ms && !lost.handset.warned_of_loss;
   const from_ms = resent ? lost.cleared_ms : (exposure.get(lost) ?? lost.cleared_ms);
   diary.losses.set(lost.handset.name, { from_ms, until_ms: Infinity });
+
+  const { tills } = await organiser("listTills", { event_id });
+  const listed = tills.find(({ device_id }) => device_id === lost.handset.app.device_id);
+  diary.check(listed?.may_hold_sales === true, 4, () => "The list of tills doesn't warn of the lost phone");
 }

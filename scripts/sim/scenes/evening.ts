@@ -37,7 +37,7 @@ export function scatter(world: World, times: number, scene: () => Promise<unknow
   }
 }
 
-/** Half the guests are always left alone, so that the tills have someone to sell to. */
+/** A third of the guests are always left alone, so that the tills have someone to sell to. */
 async function withSomeGuest(world: World, scene: Scene<Guest>): Promise<void> {
   const { dice, guests } = world;
   const free = guests.filter(

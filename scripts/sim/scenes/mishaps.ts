@@ -58,7 +58,8 @@ export async function killApp(world: World, { handset }: Post): Promise<void> {
   await handset.boot();
 }
 
-export async function changeShift(_world: World, { handset }: Post): Promise<void> {
+export async function changeShift({ trace }: World, { handset }: Post): Promise<void> {
+  trace.note(`${handset.name} closes its shift`);
   await handset.run((app) => app.shifts.close());
 }
 

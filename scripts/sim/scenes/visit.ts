@@ -23,12 +23,8 @@ export interface Outcome {
   declined?: string;
 }
 
-const most_taps = 6;
-
-/** Whether the guest taps once more. After a fault they are no steadier than before. */
-function tapsAgain({ dice }: World, taps: number): boolean {
-  return taps === 0 || (taps < most_taps && dice.chance(0.6));
-}
+/** How often a guest is willing to tap. */
+const patience = [1, 1, 2, 3, 6];
 
 function witness(world: World, errand: Errand, { record, balance_minor }: TapResult): void {
   if (balance_minor !== null) errand.guest.balance_minor = balance_minor;
@@ -44,7 +40,8 @@ export async function visit(world: World, handset: Handset, errand: Errand): Pro
   const { guest, band, kind } = errand;
   const outcome: Outcome = {};
   const length = kind === "link" || kind === "replace" ? "link" : "write";
-  const first_risk = (kind === "charge" ? 0.02 : 0.08) * plan.harshness;
+  const first_risk = (kind === "charge" ? 0.03 : 0.08) * plan.harshness;
+  const most_taps = dice.pick(patience);
   let taps = 0;
   trace.note(`${handset.name} ${kind} ${guest.name} ${band.uid}`);
   errand.start(handset.app);
@@ -57,21 +54,21 @@ export async function visit(world: World, handset: Handset, errand: Errand): Pro
 
     if (screen.stage === "done") {
       const { record } = screen.result;
-      // After a death, the screen knows only the stored record, so a link shows as its top-up.
-      const ours = screen.recovered
-        ? record!.amount_minor !== 0 || record!.type !== "adjustment"
-        : screen.job.kind === kind;
-      if (ours && !(record && diary.hasSeen(record.id)))
-        witness(world, errand, (outcome.done = screen.result));
+      // Putting an earlier balance back ends in green too, but nothing changes hands.
+      if (screen.job.kind !== "restore" && !(record && diary.hasSeen(record.id))) {
+        outcome.done = screen.result;
+        witness(world, errand, screen.result);
+      }
       trace.note(`  green ${screen.job.kind} ${record?.id} ${screen.result.balance_minor}`);
     } else if (screen.stage === "declined") {
       const { reason, advice } = screen.decline;
       if (screen.job.kind === kind) outcome.declined = reason;
       trace.note(`  red ${reason}: ${advice}`);
+      diary.red(band.chip, reason);
       diary.check(reason !== "Something went wrong", 1, () => `${handset.name} failed in a tap: ${advice}`);
     } else if (screen.stage === "abandoned") trace.fault("walked_off", handset.name);
 
-    const tapping = screen.stage === "listening" && tapsAgain(world, taps);
+    const tapping = screen.stage === "listening" && taps < most_taps;
     if (tapping) handset.reader.present(band.hold(world, handset, length, taps++ === 0 ? first_risk : 0.3));
     else if (screen.stage === "abandoned" && dice.chance(0.1)) tapper.resume();
     else tapper.close();
