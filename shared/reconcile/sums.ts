@@ -4,7 +4,7 @@ export function addInto<Key extends string>(
   more: Readonly<Partial<Record<NoInfer<Key>, number>>>,
   sign: 1 | -1 = 1,
 ): void {
-  for (const key in more) {
+  for (const key in more as Partial<Record<Key, number>>) {
     const figure = more[key];
     if (figure) sums[key] += sign * figure;
   }
