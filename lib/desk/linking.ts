@@ -41,7 +41,7 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
   }
 
   /** Refuses, unchanged, any tag that can't become a new card. */
-  async function inspect(tag: Tag): Promise<Linkable> {
+  async function inspect(tag: Tag, purpose: "link" | "replace"): Promise<Linkable> {
     const found = await inspectTag(tag, cards.key());
     if (found.kind === "refused") throw new Declined(refusalWords[found.reason], found.message);
     if (found.kind === "other_event" && found.event_id === tagCheckKey.event_id) {
@@ -50,7 +50,9 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
       return { kind: "unlinked", chip: found.chip };
     }
     if (found.kind === "linked" && (await cards.open(tag)).base.seq > 0) {
-      throw alreadyLinked((await accountOf(tag.uid))?.holder_label ?? "a guest");
+      // A restore can lose an account for good. Linking opens it again, and the card keeps its balance.
+      const account = await accountOf(tag.uid);
+      if (account || purpose === "replace") throw alreadyLinked(account?.holder_label ?? "a guest");
     }
     return found;
   }
@@ -66,7 +68,7 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
       /** Cards carried over by an earlier try at this job, which keep their holder whatever was typed. */
       const carried = new Set<string>();
       return async (tag) => {
-        const found = await inspect(tag);
+        const found = await inspect(tag, "link");
         if (found.kind === "other_event" && (await takeOver(tag, found))) carried.add(tag.uid);
 
         const account = await accountOf(tag.uid);
@@ -83,7 +85,7 @@ export function createLinking(core: Core, parts: DeskParts): Linking {
       };
     },
     replace: (old_uid) => async (tag) => {
-      const found = await inspect(tag);
+      const found = await inspect(tag, "replace");
       if (found.kind === "other_event")
         throw new Declined("Card of another event", "Use a blank tag as the replacement.");
       await accounts.act("replaceCard", { uid: old_uid, new_uid: tag.uid });

@@ -253,3 +253,15 @@ describe("at the next event", () => {
     expect(await books()).toMatchObject({ paid_out_minor: moved_minor, owed_minor: 0, unexplained_minor: 0 });
   });
 });
+
+test("a card whose account a restore lost for good is linked again, and keeps its money", async () => {
+  const card = await desk.issue(5000);
+  for (const table of ["card_accounts", "desk_actions", "transactions"]) {
+    await server.db.query(`delete from ${table} where event_id = $1`, [festival.event.id]);
+  }
+  desk = await Handset.desk(server, festival);
+  expect(await refund(card)).toMatchObject(declined("Refused"));
+
+  await desk.issue(0, "Guest A", card);
+  expect(await refund(card)).toMatchObject({ result: { record: { amount_minor: -5000 } } });
+});
