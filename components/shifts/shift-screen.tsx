@@ -10,7 +10,7 @@ import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { Section } from "../ui/card";
 import { ConfirmDialog } from "../ui/confirm-dialog";
-import { List } from "../ui/list";
+import { List, LoadMore } from "../ui/list";
 import { Screen } from "../ui/screen";
 import { LoadingState } from "../ui/states";
 import { Text } from "../ui/text";
@@ -68,13 +68,6 @@ function StallShifts({ closed }: { closed: LocalShift | null }): ReactNode {
     </>
   );
   const none = <Text tone="muted">A shift is listed here once it is closed.</Text>;
-  const more = (
-    <Button
-      variant="secondary"
-      label="Load more"
-      onPress={() => query.fetchNextPage({ throwOnError: true })}
-    />
-  );
   return (
     <List
       items={others}
@@ -82,7 +75,7 @@ function StallShifts({ closed }: { closed: LocalShift | null }): ReactNode {
       renderItem={(shift) => <ShiftRow shift={shift} />}
       header={header}
       empty={query.isPending ? <LoadingState /> : none}
-      footer={query.hasNextPage ? more : null}
+      footer={<LoadMore query={query} />}
     />
   );
 }

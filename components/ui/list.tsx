@@ -68,24 +68,28 @@ export function PagedList<Page, Item>({
       void query.fetchNextPage();
   }
 
-  const more = query.isFetchingNextPage ? (
-    <LoadingState label="Loading more" />
-  ) : (
-    <Button
-      variant="secondary"
-      label="Load more"
-      onPress={() => query.fetchNextPage({ throwOnError: true })}
-    />
-  );
   return (
     <List
       {...rows}
       items={items}
       empty={pages ? empty : <QueryPlaceholder query={query} />}
-      footer={query.hasNextPage ? more : null}
+      footer={<LoadMore query={query} />}
       onEndReached={fetchMore}
       onRefresh={refresh.run}
       refreshing={refresh.busy}
+    />
+  );
+}
+
+/** The end of a paged list, for as long as there is another page. */
+export function LoadMore({ query }: { query: UseInfiniteQueryResult }): ReactNode {
+  if (!query.hasNextPage) return null;
+  if (query.isFetchingNextPage) return <LoadingState label="Loading more" />;
+  return (
+    <Button
+      variant="secondary"
+      label="Load more"
+      onPress={() => query.fetchNextPage({ throwOnError: true })}
     />
   );
 }
