@@ -23,6 +23,10 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: { name: "sweep", include: ["tests/sweep/*.test.ts"], env: { FULL_SWEEP: "1" } },
+      },
+      {
+        extends: true,
         test: { name: "package", include: ["tests/package/**/*.test.ts"], testTimeout: 300_000 },
       },
     ],
