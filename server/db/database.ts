@@ -19,7 +19,8 @@ export interface Database {
   query<Row>(statement: Statement | string, values?: unknown[]): Promise<Row[]>;
   /**
    * Commits if `work` resolves. Inside, use only `tx`: the embedded database has one connection, so the outer
-   * database would wait for it. Calling this on `tx` joins the open transaction.
+   * database would wait for it. Calling this on `tx` joins the open transaction. Queries on `tx` run in the order
+   * of their calls, and those in one `Promise.all` share a round trip.
    */
   transaction<Result>(work: (tx: Database) => Promise<Result>, mode?: TransactionMode): Promise<Result>;
 }
@@ -75,14 +76,17 @@ async function inTransaction<Result>(
   work: (tx: Database) => Promise<Result>,
   mode: TransactionMode,
 ): Promise<Result> {
+  // When one of several branches fails, the others must not carry on outside the transaction.
+  let open = true;
   const tx: Database = databaseOver(
-    (query, values) => client.query(query, values),
+    (query, values) =>
+      open ? client.query(query, values) : Promise.reject(new Error("The transaction has ended")),
     (inner) => inner(tx),
   );
-  await client.query(`begin isolation level ${mode}`);
   let result: Result;
   try {
-    result = await work(tx);
+    const begun = client.query(`begin isolation level ${mode}`);
+    [, result] = await Promise.all([begun, work(tx)]).finally(() => (open = false));
   } catch (error) {
     await client.query("rollback");
     throw error;

@@ -6,6 +6,7 @@ import { connection_wait_ms, type Engine } from "./engine";
 export async function openPostgres(database_url: string, log: Logger): Promise<Engine> {
   const pool = new pg.Pool({
     connectionString: database_url,
+    pipeline: true,
     connectionTimeoutMillis: connection_wait_ms,
     // As in the embedded database. Compiling a plan takes longer than any query here.
     options: "-c TimeZone=UTC -c DateStyle=ISO -c jit=off",

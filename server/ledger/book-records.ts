@@ -75,11 +75,11 @@ export async function bookRecords(
 ): Promise<Outcome[]> {
   if (uploads.length === 0) return [];
   const uids = [...new Set(uploads.map(({ card_uid }) => card_uid))];
-  await lockAccounts(
-    tx,
-    uids.map((uid) => ({ event_id, uid })),
-  );
-  const { accounts, named } = await readKnown(tx, event_id, uids, uploads);
+  const places = uids.map((uid) => ({ event_id, uid }));
+  const [, { accounts, named }] = await Promise.all([
+    lockAccounts(tx, places),
+    readKnown(tx, event_id, uids, uploads),
+  ]);
 
   const known = new Map(named.map((row) => [keyOf(row.id, row.unconfirmed), row]));
   const added: LedgerRow[] = [];

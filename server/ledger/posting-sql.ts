@@ -20,25 +20,24 @@ function addTo(table: string, keys: string[], figures: object, rows: string): st
 const { synced_at: _synced_at, ...uploadedColumns } = getTableColumns(transactions);
 const uploaded = Object.keys(uploadedColumns).join(", ");
 
-/**
- * One statement for all that a posting writes.
- * $1 event, $2 now, $3 new rows, $4 changed verdicts, $5 accounts, $6 the change number if the block list moves,
- * $7 to $9 totals. The `any` conditions keep the two updates on their indexes, whatever join is chosen.
- */
-export const postingSql = prepared(`
-  with added as (
-    insert into transactions (${uploaded}, synced_at)
-    select ${uploaded}, $2 from json_populate_recordset(null::transactions, $3)
-  ), verdict as (
-    select * from json_to_recordset($4)
-      as verdict (id uuid, unconfirmed boolean, status transaction_status, conflict_reason conflict_reason)
-  ), rejudged as (
-    update transactions as stored set status = verdict.status, conflict_reason = verdict.conflict_reason
-    from verdict
-    where stored.id = any(array(select id from verdict))
-      and stored.id = verdict.id and stored.unconfirmed = verdict.unconfirmed
-  ), card as (
-    select * from json_to_recordset($5) as card (
+export const insertSql = prepared(`
+  insert into transactions (${uploaded}, synced_at)
+  select ${uploaded}, $2 from json_populate_recordset(null::transactions, $1)`);
+
+// In both updates, the `any` condition keeps the look-up on its index, whatever join is chosen.
+export const rejudgeSql = prepared(`
+  with verdict as (
+    select * from json_to_recordset($1)
+      as verdict (id uuid, unconfirmed boolean, status transaction_status, conflict_reason conflict_reason))
+  update transactions as stored set status = verdict.status, conflict_reason = verdict.conflict_reason
+  from verdict
+  where stored.id = any(array(select id from verdict))
+    and stored.id = verdict.id and stored.unconfirmed = verdict.unconfirmed`);
+
+/** $1 event, $2 now, $3 accounts, $4 the change number if the block list moves, $5 to $7 totals. */
+export const sumsSql = prepared(`
+  with card as (
+    select * from json_to_recordset($3) as card (
       uid text, tally json, standing json, status card_status, block_reason block_reason, blocked_at timestamptz,
       server_balance_minor int, card_seq int, holding_money boolean, has_findings boolean, review_stands boolean,
       id uuid, holder_label text, search_text text, created_at timestamptz)
@@ -59,10 +58,10 @@ export const postingSql = prepared(`
       block_reason = card.block_reason,
       blocked_at = case when card.block_reason is not null then coalesce(card.blocked_at, stored.blocked_at, $2) end,
       change_number = case when card.block_reason is distinct from stored.block_reason
-        then $6 else stored.change_number end
+        then $4 else stored.change_number end
     from card
     where stored.uid = any(array(select uid from card)) and stored.uid = card.uid and stored.event_id = $1
-  ), by_stall as (${addTo("stall_totals", ["stall_id"], noStallTotals, "$8")}
-  ), by_quarter as (${addTo("quarter_totals", ["starts_at"], noSales, "$9")}
-  ), overall as (${addTo("event_totals", [], noEventTotals, "$7")})
+  ), by_stall as (${addTo("stall_totals", ["stall_id"], noStallTotals, "$6")}
+  ), by_quarter as (${addTo("quarter_totals", ["starts_at"], noSales, "$7")}
+  ), overall as (${addTo("event_totals", [], noEventTotals, "$5")})
   select`);

@@ -1,10 +1,11 @@
+import type { Verdict } from "@/shared/reconcile/judge";
 import { blockReasonOf } from "@/shared/reconcile/position";
 import type { Reconciled } from "@/shared/reconcile/reconcile";
 
 import type { Database } from "../db/database";
 import { nextChange } from "../sync/changes";
 import { type Account, accountUpdate } from "./accounts";
-import { postingSql } from "./posting-sql";
+import { insertSql, rejudgeSql, sumsSql } from "./posting-sql";
 import { type ChainRow, judgedAs, type LedgerRow } from "./rows";
 import { TotalsChange } from "./totals";
 
@@ -17,8 +18,14 @@ export interface Restatement {
   verdicts: Reconciled["verdicts"];
 }
 
-/** The only writer of records, accounts and totals, so that the three can't drift apart. */
-export async function post(
+function withVerdict<Row extends ChainRow>(row: Row, verdict: Verdict | undefined): Row {
+  if (!verdict) return row;
+  const { status, conflict_reason } = judgedAs(verdict);
+  return { ...row, status, conflict_reason };
+}
+
+/** Changes the stored rows' verdicts, the accounts and the totals. */
+async function carryThrough(
   tx: Database,
   event_id: string,
   added: LedgerRow[],
@@ -27,25 +34,14 @@ export async function post(
 ): Promise<void> {
   const totals = new TotalsChange();
   const rejudged: Partial<ChainRow>[] = [];
-  const verdicts: Reconciled["verdicts"] = new Map();
-  for (const card of restatements) card.verdicts.forEach((verdict, entry) => verdicts.set(entry, verdict));
-
-  function rejudge<Row extends ChainRow>(row: Row): Row {
-    const verdict = verdicts.get(row);
-    if (!verdict) return row;
-    const { status, conflict_reason } = judgedAs(verdict);
-    return { ...row, status, conflict_reason };
-  }
-
-  const rows = added.map(rejudge);
-  for (const row of rows) {
+  for (const row of added) {
     totals.countRecord(row);
     totals.countStatus(row, 1);
   }
-  for (const { before, after, stored } of restatements) {
+  for (const { before, after, stored, verdicts } of restatements) {
     totals.countCard(before, after);
     for (const was of stored) {
-      const row = rejudge(was);
+      const row = withVerdict(was, verdicts.get(was));
       const { id, unconfirmed, status, conflict_reason } = row;
       if (status === was.status && conflict_reason === was.conflict_reason) continue;
       rejudged.push({ id, unconfirmed, status, conflict_reason });
@@ -57,14 +53,33 @@ export async function post(
   const blockListMoves = restatements.some(
     ({ before, after }) => blockReasonOf(before) !== blockReasonOf(after),
   );
-  await tx.query(postingSql, [
+  const sums = [
     event_id,
     now.toISOString(),
-    JSON.stringify(rows),
-    JSON.stringify(rejudged),
     JSON.stringify(restatements.map(({ before, after }) => accountUpdate(before, after))),
     blockListMoves ? await nextChange(tx, event_id) : null,
     ...totals.rows().map((list) => JSON.stringify(list)),
+  ];
+  await Promise.all([
+    rejudged.length > 0 && tx.query(rejudgeSql, [JSON.stringify(rejudged)]),
+    tx.query(sumsSql, sums),
+  ]);
+}
+
+/** The only writer of records, accounts and totals, so that the three can't drift apart. */
+export async function post(
+  tx: Database,
+  event_id: string,
+  added: LedgerRow[],
+  restatements: Restatement[],
+  now: Date,
+): Promise<void> {
+  const verdicts = new Map(restatements.map((card) => [card.after.uid, card.verdicts]));
+  const rows = added.map((row) => withVerdict(row, verdicts.get(row.card_uid)?.get(row)));
+  // The database inserts the rows while this process works out the rest.
+  await Promise.all([
+    rows.length > 0 && tx.query(insertSql, [JSON.stringify(rows), now.toISOString()]),
+    carryThrough(tx, event_id, rows, restatements, now),
   ]);
 }
 

@@ -50,6 +50,31 @@ describe("the database, whichever engine runs it", () => {
     expect([await countOf(1), await countOf(2)]).toEqual([0, 1]);
   });
 
+  test("runs queries that are sent together in order, and reports the first failure among them", async () => {
+    const add = prepared("insert into notes values ($1)");
+    const count = prepared("select count(*) from notes where id = any($1::int[])");
+    const together = (ids) =>
+      server.db.transaction((tx) =>
+        Promise.all([...ids.map((id) => tx.query(add, [id])), tx.query(count, [[10, 11, 12]])]),
+      );
+    await expect(together([10, 10, 11])).rejects.toMatchObject({ code: "23505" });
+    await expect(together(["ten", 11])).rejects.toMatchObject({ code: "22P02" });
+    expect(await together([11, 12])).toEqual([[], [], [{ count: 2 }]]);
+  });
+
+  test("lets nothing through from a transaction that has failed", async () => {
+    let late;
+    const failing = server.db.transaction((tx) => {
+      late = new Promise((resolve) => setTimeout(resolve, 50)).then(() =>
+        tx.query("insert into notes values (5)"),
+      );
+      return Promise.all([tx.query("not sql"), late]);
+    });
+    await expect(failing).rejects.toMatchObject({ code: "42601" });
+    await expect(late).rejects.toThrow("has ended");
+    expect(await countOf(5)).toBe(0);
+  });
+
   test("never reports a commit that PostgreSQL turned into a rollback", async () => {
     const careless = server.db.transaction(async (tx) => {
       await tx.query("insert into notes values (3)");
