@@ -4,6 +4,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import type { Unsubscribe } from "@/lib/ports";
 import type { Phone } from "@/lib/phone";
 
+import { keepDashboard } from "./keep-dashboard";
+
 /** The browser's idea of being online is ignored, since a site network with no internet still reaches our server. */
 const defaultOptions = {
   queries: { networkMode: "always", retry: false },
@@ -13,6 +15,7 @@ const defaultOptions = {
 export function ServerDataProvider({ phone, children }: { phone: Phone; children: ReactNode }): ReactElement {
   const [client] = useState(() => new QueryClient({ defaultOptions }));
   useEffect(() => keepFresh(phone, client), [phone, client]);
+  useEffect(() => keepDashboard(phone, client), [phone, client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 

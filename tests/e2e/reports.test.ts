@@ -61,6 +61,9 @@ it("draws sales per hour in the viewer's time zone, and says how old the figures
   await phone.setOffline(true);
   await phone.see(/^Last updated \d\d:\d\d$/);
   await seeFigure(phone, "Total sales: €877.00");
+  await phone.restartOffline();
+  await phone.see(/^Last updated \d\d:\d\d$/);
+  await seeFigure(phone, "Total sales: €877.00");
   await phone.setOffline(false);
   await phone.seeNo(/^Last updated/);
 });
