@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 
 import { type Options, stringify } from "csv-stringify/sync";
 
+import { decimalText } from "@/shared/money";
 import { flowsOf, noFlows } from "@/shared/reconcile/flows";
 import type { Transaction, TransactionFilters } from "@/shared/schemas/transactions";
 
@@ -14,20 +15,30 @@ const rows_per_page = 500;
 
 // prettier-ignore
 const columns = [
-  "created_at_device", "type", "status", "currency", "amount_minor", "sales_minor", "topups_minor", "paid_in_minor",
-  "paid_out_minor", "settles_minor", "balance_before", "balance_after", "card_uid", "holder_label", "card_seq",
+  "created_at_device", "type", "status", "currency", "amount", "sales", "topups", "card_uid", "holder_label",
   "stall_name", "items", "method", "actor_email", "conflict_reason", "decline_reason", "proven", "after_removal",
+  "amount_minor", "sales_minor", "topups_minor", "paid_in_minor", "paid_out_minor", "settles_minor",
+  "balance_before", "balance_after", "card_seq",
   "id", "reverses_id", "stall_id", "shift_id", "device_id", "actor_user_id", "synced_at",
 ];
 
-const format: Options = {
-  columns,
-  record_delimiter: "windows",
-  quoted_match: /[\r\n;\t]/,
-  // Text alone is escaped: a negative number stays a number.
-  escape_formulas: true,
-  cast: { boolean: String },
-};
+/** For people. The `_minor` columns say the same in whole numbers, which a spreadsheet in any language reads alike. */
+const decimalColumns = new Set<unknown>(["amount", "sales", "topups"]);
+
+function formatFor(currency: string): Options {
+  return {
+    columns,
+    record_delimiter: "windows",
+    quoted_match: /[\r\n;\t]/,
+    // Text alone is escaped: a negative number stays a number.
+    escape_formulas: true,
+    cast: {
+      boolean: String,
+      number: (value, { column }) =>
+        decimalColumns.has(column) ? decimalText(value, currency) : String(value),
+    },
+  };
+}
 
 /** A spreadsheet would read 04123456 or 041234E5 as a number, and lose it. */
 function uidAsText(uid: string): string {
@@ -35,10 +46,14 @@ function uidAsText(uid: string): string {
 }
 
 function lineOf(row: Transaction, currency: string): object {
+  const flows = row.status === "declined" ? noFlows : flowsOf({ ...row, unconfirmed: row.proven });
   return {
     ...row,
-    ...(row.status === "declined" ? noFlows : flowsOf({ ...row, unconfirmed: row.proven })),
+    ...flows,
     currency,
+    amount: row.amount_minor,
+    sales: flows.sales_minor,
+    topups: flows.topups_minor,
     card_uid: uidAsText(row.card_uid),
     items: row.items.map(({ qty, name }) => `${qty} × ${name}`).join(", "),
   };
@@ -47,6 +62,7 @@ function lineOf(row: Transaction, currency: string): object {
 /** `sales_minor` and `topups_minor` add up to the dashboard's, `paid_in_minor` and `paid_out_minor` to the books'. */
 export async function* logAsCsv(db: Database, filters: TransactionFilters): AsyncGenerator<string> {
   const { currency } = await getEvent(db, filters.event_id);
+  const format = formatFor(currency);
   yield stringify([], { ...format, bom: true, header: true });
   let cursor: string | undefined;
   do {

@@ -84,7 +84,9 @@ describe("the log", () => {
     expect(new Set(lines.map(({ holder_label }) => holder_label))).toEqual(
       new Set(["'=SUM(A1:A9)", "'-1+2", labels[2], ""]),
     );
-    expect(lines.map(({ amount_minor }) => amount_minor)).toContain("-25");
+    expect(lines).toContainEqual(
+      expect.objectContaining({ amount_minor: "-25", amount: "-0.25", sales: "0.25", topups: "0.00" }),
+    );
     expect(lines.map(({ card_uid }) => card_uid)).toContain("04:12:34:56:78:90:12");
     expect(await fest.dashboard()).toMatchObject({
       sales_minor: sum("sales_minor"),
