@@ -109,7 +109,7 @@ function withDeskFacts(words: VerdictWords, result: TapResult, money: Money): Ve
   const { holder_label, withheld_minor } = result;
   const settles_minor = result.record?.settles_minor ?? 0;
   const owed: Fact[] = [];
-  if (settles_minor > 0) owed.push(["Was owed, now included", money(settles_minor)]);
+  if (settles_minor > 0) owed.push(["Credit due, included", money(settles_minor)]);
   if (settles_minor < 0) owed.push(["Guest's debt, taken off", money(-settles_minor)]);
   if (withheld_minor > 0) owed.push(["Owed, held until all phones sync", money(withheld_minor)]);
   const holder: Fact[] = holder_label ? [["Holder", holder_label]] : [];
