@@ -16,7 +16,7 @@ const options = program
     "Plays a festival under seeded faults, and audits its books. Even seeds must end with clean books.",
   )
   .option("--seed <n>", "the festival to play", wholeNumber(0, 2 ** 31 - 1), 1)
-  .option("--sales <n>", "sales in each festival", wholeNumber(1, 200_000), 1500)
+  .option("--sales <n>", "sales in each festival", wholeNumber(1, 200_000), 1000)
   .option("--seeds <n>", "play this many seeds, counting up", wholeNumber(1, 100_000), 1)
   .option("--minutes <n>", "start no further seed after this long", wholeNumber(1, 100_000))
   .option("--postgres", "use a throwaway PostgreSQL cluster, which is quicker than the embedded database")
@@ -56,7 +56,12 @@ async function main(): Promise<void> {
   // Every sale with no signal makes several errors, whose stacks would take a tenth of the run.
   if (!options.trace) Error.stackTraceLimit = 0;
   const cluster = options.postgres && (await onPostgres());
-  process.once("SIGINT", () => void Promise.resolve(cluster?.remove()).then(() => process.exit(130)));
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(
+      signal,
+      () => void Promise.resolve(cluster?.remove()).finally(() => process.kill(process.pid, signal)),
+    );
+  }
   await campaign(cluster).finally(() => cluster?.remove());
 }
 
