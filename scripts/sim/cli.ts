@@ -56,13 +56,12 @@ async function main(): Promise<void> {
   // Every sale with no signal makes several errors, whose stacks would take a tenth of the run.
   if (!options.trace) Error.stackTraceLimit = 0;
   const cluster = options.postgres && (await onPostgres());
+  let removal: Promise<void> | undefined;
+  const cleanUp = async (): Promise<void> => (removal ??= cluster?.remove());
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(
-      signal,
-      () => void Promise.resolve(cluster?.remove()).finally(() => process.kill(process.pid, signal)),
-    );
+    process.once(signal, () => void cleanUp().finally(() => process.kill(process.pid, signal)));
   }
-  await campaign(cluster).finally(() => cluster?.remove());
+  await campaign(cluster).finally(cleanUp);
 }
 
 void main();
