@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useState, type ReactElement, type
 import { useStore } from "zustand";
 
 import type { AppPhone } from "@/lib/app-phone";
-import type { Workplace } from "@/lib/core-types";
+import type { Workplace } from "@/lib/session/session-store";
 
 import { ServerDataProvider } from "./server-data-provider";
 

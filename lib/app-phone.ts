@@ -1,7 +1,6 @@
 import type { Api } from "./api/api";
 import { createClient } from "./api/client";
-import { openCore } from "./core";
-import type { CoreOptions } from "./core-types";
+import { openCore, type CoreOptions } from "./core";
 import { assemblePhone, type Phone } from "./phone";
 import type { Network, Ports } from "./ports";
 import { startPractice } from "./practice/starter-event";

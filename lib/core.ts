@@ -1,19 +1,39 @@
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Api } from "./api/api";
 import { createClient } from "./api/client";
-import type { Core, CoreOptions, Session, SyncState } from "./core-types";
-import { openOutbox } from "./outbox/outbox";
+import { openOutbox, type Outbox, type OutboxOptions } from "./outbox/outbox";
 import type { Ports } from "./ports";
 import { EventCopies } from "./replica/event-copies";
-import { createReplica } from "./replica/replica";
-import { openAccount } from "./session/account";
+import { createReplica, type Replica } from "./replica/replica";
+import { openAccount, type Account } from "./session/account";
 import { openServerClock } from "./session/server-clock";
-import { openSessionStore } from "./session/session-store";
-import { openWorkplaces } from "./session/workplaces";
+import { openSessionStore, type SessionOptions, type SessionState } from "./session/session-store";
+import { openWorkplaces, type Workplaces } from "./session/workplaces";
 import { StorageUnwritable } from "./storage/errors";
 import { openStoredValue } from "./storage/stored-value";
 import { Pusher } from "./sync/pusher";
-import { createSync } from "./sync/sync";
+import { createSync, type Sync, type SyncState } from "./sync/sync";
+
+interface Session extends Omit<Account, "api" | "uploadDestination">, Omit<Workplaces, "pull"> {
+  state: StoreApi<SessionState>;
+}
+
+/** Everything on the phone that has nothing to do with tags. */
+export interface Core {
+  ports: Ports;
+  device_id: string;
+  /** ISO 8601: the phone's clock corrected by its last known offset from the server's. */
+  now(): string;
+  /** Calls as the signed-in user. A 401 signs them out, and each outcome updates `sync.state.online`. */
+  api: Api;
+  session: Session;
+  replica: Replica;
+  outbox: Outbox;
+  sync: Sync;
+}
+
+export type CoreOptions = SessionOptions & OutboxOptions;
 
 /** Needs no network. Rejects if the phone's storage can't be read, and can then be called again. */
 export async function openCore(ports: Ports, options: CoreOptions): Promise<Core> {

@@ -1,5 +1,5 @@
 import { createCards } from "./card/cards";
-import type { Core } from "./core-types";
+import type { Core } from "./core";
 import { createDesk, type Desk } from "./desk/desk";
 import { openScreenMemory } from "./screen-memory";
 import type { TagReader } from "./tags/reader";

@@ -5,6 +5,7 @@ import { soldItem } from "@/shared/schemas/transactions";
 
 import type { KeyValueStorage } from "./ports";
 import { mustRead } from "./storage/errors";
+import { parseStored } from "./storage/parse-stored";
 
 const storageKey = "tapline.screen";
 
@@ -31,7 +32,7 @@ export interface ScreenMemory {
 }
 
 export async function openScreenMemory(storage: KeyValueStorage): Promise<ScreenMemory> {
-  let current: Remembered = parse(await mustRead(storage.getItem(storageKey))) ?? {
+  let current: Remembered = parseStored(remembered, await mustRead(storage.getItem(storageKey))) ?? {
     version: 1,
     seen_through: 0,
     basket: null,
@@ -58,12 +59,4 @@ export async function openScreenMemory(storage: KeyValueStorage): Promise<Screen
       if (!saving) void saveLatest();
     },
   };
-}
-
-function parse(stored: string | null): Remembered | null {
-  try {
-    return remembered.parse(JSON.parse(stored ?? ""));
-  } catch {
-    return null;
-  }
 }

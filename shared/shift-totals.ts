@@ -1,7 +1,7 @@
 import type { ShiftTotals } from "./schemas/stall-work";
 import type { CardWrite } from "./schemas/transactions";
 
-export const topItemCount = 5;
+const topItemCount = 5;
 
 type Counted = Pick<CardWrite, "type" | "amount_minor" | "items" | "reverses_id">;
 

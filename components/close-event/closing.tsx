@@ -6,12 +6,12 @@ import { useMoney } from "@/hooks/use-money";
 import { useOnline, useWorkplace } from "@/hooks/use-phone";
 import type { ClosePolicy } from "@/shared/schemas/events";
 
-import { optionsOf } from "../transactions/describe";
 import { Badge } from "../ui/badge";
 import { Button } from "../ui/button";
 import { Card, Fact } from "../ui/card";
 import { Chips } from "../ui/chips";
 import { ConfirmDialog } from "../ui/confirm-dialog";
+import { optionsOf } from "../ui/options";
 import { Text } from "../ui/text";
 
 const policyNames: Record<ClosePolicy, string> = { refund: "Refund", carry_over: "Carry over" };

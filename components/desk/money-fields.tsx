@@ -6,10 +6,11 @@ import { useMoney } from "@/hooks/use-money";
 import { useWorkplace } from "@/hooks/use-phone";
 import { decimalText } from "@/shared/money";
 
-import { methodNames, optionsOf } from "../transactions/describe";
+import { methodNames } from "../transactions/describe";
 import { Button } from "../ui/button";
 import { AmountField } from "../ui/form/amount-field";
 import { PickerField } from "../ui/form/fields";
+import { optionsOf } from "../ui/options";
 
 /** Banknotes in euros and in yen alike. */
 const quick_amounts_minor = [1000, 2000, 5000, 10_000];

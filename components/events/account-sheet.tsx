@@ -6,17 +6,14 @@ import { useOnline, usePhone } from "@/hooks/use-phone";
 
 import { Button } from "../ui/button";
 import { Card, Fact } from "../ui/card";
-import { Chips, type Option } from "../ui/chips";
+import { Chips } from "../ui/chips";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { FieldFrame } from "../ui/form/field-frame";
+import { optionsOf } from "../ui/options";
 import { Sheet } from "../ui/sheet";
 import { toastError } from "../ui/toast";
 
-const appearances: Option<AppearanceChoice>[] = [
-  { value: "system", label: "System" },
-  { value: "light", label: "Light" },
-  { value: "dark", label: "Dark" },
-];
+const appearances = optionsOf<AppearanceChoice>({ system: "System", light: "Light", dark: "Dark" });
 
 const signOuts = {
   here: { label: "Sign out", message: "You'll need a connection to sign in again." },

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { usePhone } from "@/hooks/use-phone";
 import type { Event, Membership } from "@/shared/schemas/events";
 
+import { statusWords } from "../organise/event-status";
 import { Badge } from "../ui/badge";
 import { ListRow } from "../ui/list-row";
 import { placeOf, roleIcons } from "./roles";
@@ -27,7 +28,7 @@ export function RoleRow({ event, membership }: { event: Event; membership: Membe
     >
       <Badge tone={tone} label={placeOf(membership)} />
       {event.practice && <Badge tone="info" label="Practice" />}
-      {event.status !== "live" && <Badge label={event.status === "draft" ? "Draft" : "Closed"} />}
+      {event.status !== "live" && <Badge label={statusWords[event.status]} />}
     </ListRow>
   );
 }

@@ -7,9 +7,14 @@ export function counted(count: number, noun: string): string {
   return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-/** "21:04" today, "3 Jul 21:04" on any other day. */
+/** "3 Jul 21:04". */
+export function dayAndTimeOf(at: string | number): string {
+  return format(at, "d MMM HH:mm");
+}
+
+/** "21:04" today, and with its day otherwise. */
 export function timeOf(at: string | number): string {
-  return format(at, isToday(at) ? "HH:mm" : "d MMM HH:mm");
+  return isToday(at) ? format(at, "HH:mm") : dayAndTimeOf(at);
 }
 
 export function dotted(...parts: (string | false | null | undefined)[]): string {

@@ -7,11 +7,11 @@ import type { Finding, FindingPage } from "@/shared/schemas/reports";
 
 import { LastUpdated } from "../organise/last-updated";
 import { dotted } from "../organise/words";
-import { optionsOf } from "../transactions/describe";
 import { Badge } from "../ui/badge";
 import { Chips } from "../ui/chips";
 import { List, PagedList } from "../ui/list";
 import { ListRow } from "../ui/list-row";
+import { optionsOf } from "../ui/options";
 import { QueryPlaceholder, QueryView } from "../ui/query-view";
 import { Screen } from "../ui/screen";
 import { EmptyState } from "../ui/states";

@@ -1,10 +1,10 @@
-import { format } from "date-fns";
 import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { usePhone } from "@/hooks/use-phone";
 import { formatMoney } from "@/shared/money";
 
+import { dayAndTimeOf, dotted } from "../organise/words";
 import { Badge } from "../ui/badge";
 import { Button } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
@@ -26,7 +26,7 @@ export function QueueLineRow({ line }: { line: QueueLine }): ReactNode {
       icon={icon}
       tone={line.stage === "failed" ? "error" : "info"}
       title={title}
-      subtitle={[format(at, "d MMM HH:mm"), about].filter(Boolean).join(" · ")}
+      subtitle={dotted(dayAndTimeOf(at), about)}
       value={event && amount_minor !== undefined ? formatMoney(amount_minor, event.currency) : undefined}
     >
       {line.stage === "failed" && (

@@ -39,7 +39,9 @@ export function TagCheckScreen(): ReactNode {
   const { stage, verdict, paused, tag_in_use } = state;
   const running = stage !== "idle" && stage !== "done";
   // Each of these lasts as long as the check, and its button must stay free for Stop.
-  const run = (step: () => Promise<void>) => (): void => void step().catch(toastError);
+  function run(step: () => Promise<void>): () => void {
+    return () => void step().catch(toastError);
+  }
 
   const footer = running ? (
     <>
@@ -91,7 +93,7 @@ export function TagCheckScreen(): ReactNode {
         <Banner
           tone="warning"
           title="The tag is not blank yet"
-          message="No event can link it until you return it to blank."
+          message="Return it to blank here, or link it to a guest, which wipes it first."
         />
       )}
       {state.chip_name && <Measurements state={state} />}

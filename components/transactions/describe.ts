@@ -9,7 +9,7 @@ import type {
 } from "@/shared/schemas/transactions";
 import { isUndo } from "@/shared/shift-totals";
 
-import type { Option } from "../ui/chips";
+import { findingLooks } from "../reconciliation/finding-words";
 import type { IconName } from "../ui/icon";
 
 export const typeNames: Record<TransactionType, string> = {
@@ -28,25 +28,21 @@ export const statusNames: Record<TransactionStatus, string> = {
 
 export const methodNames: Record<Method, string> = { cash: "Cash", external: "External terminal" };
 
-export function optionsOf<Value extends string>(names: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
-}
-
 export const conflictWords: Record<ConflictReason, { name: string; meaning: string }> = {
   gap: {
-    name: "Waiting for a till",
+    name: findingLooks.waiting_for_till.name,
     meaning: "The record before this one is still on a phone. This clears by itself when that phone syncs.",
   },
   duplicate: {
-    name: "Copied card",
+    name: findingLooks.copied_card.name,
     meaning: "Another record spent the same balance first, so the card was copied or rolled back.",
   },
   blocked: {
-    name: "Paid after a block",
+    name: findingLooks.paid_after_block.name,
     meaning: "The card was already blocked, refunded or replaced, and the till had not heard yet.",
   },
   mismatch: {
-    name: "Balances don't match",
+    name: findingLooks.mismatch.name,
     meaning: "It starts from another balance than the one that the record before it left.",
   },
 };

@@ -1,4 +1,3 @@
-import { format } from "date-fns";
 import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
 
@@ -6,12 +5,13 @@ import { useApiQuery } from "@/hooks/use-api";
 import { useWorkplace } from "@/hooks/use-phone";
 import { limits } from "@/shared/limits";
 
-import { dotted } from "../organise/words";
+import { dayAndTimeOf, dotted } from "../organise/words";
 import { DateField, PickerField } from "../ui/form/fields";
 import { Form, SubmitButton } from "../ui/form/form";
 import { Select } from "../ui/form/select";
+import { optionsOf } from "../ui/options";
 import { Sheet } from "../ui/sheet";
-import { optionsOf, statusNames, typeNames } from "./describe";
+import { statusNames, typeNames } from "./describe";
 import { type FilterForm, filterForm } from "./filters";
 
 interface FilterSheetProps {
@@ -68,7 +68,7 @@ function StallAndShift(): ReactNode {
           { value: "", label: "Any shift" },
           ...shifts.map(({ id, opened_at, vendor_email }) => ({
             value: id,
-            label: dotted(format(opened_at, "d MMM HH:mm"), vendor_email),
+            label: dotted(dayAndTimeOf(opened_at), vendor_email),
           })),
         ]}
       />

@@ -2,13 +2,9 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { cn } from "./cn";
+import type { Option } from "./options";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
-
-export interface Option<Value extends string> {
-  value: Value;
-  label: string;
-}
 
 interface ChipProps {
   label: string;

@@ -25,16 +25,12 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** An arrow for a pushed screen, a cross for a modal. */
   leave?: "back" | "close";
-  /** Goes back by default. */
-  onLeave?(): void;
   /** How wide the content may grow on a tablet. */
   width?: keyof typeof widths;
   /** False when the content is a list, or lays itself out. */
   scroll?: boolean;
   /** Stays at the thumb, above the keyboard. */
   footer?: ReactNode;
-  /** For the whole screen, such as a verdict's ground. */
-  className?: string;
   /** For the content, which has 16 dp at each side and 12 dp between children. */
   contentClassName?: string;
   children: ReactNode;
@@ -59,7 +55,7 @@ export function Screen(props: ScreenProps): ReactNode {
     <View
       role="main"
       // A browser keeps covered tabs in the page, where a keyboard would still reach them.
-      className={cn("flex-1 bg-background", !focused && "web:invisible", props.className)}
+      className={cn("flex-1 bg-background", !focused && "web:invisible")}
       style={{
         paddingTop: insets.top,
         paddingLeft: insets.left,
@@ -86,14 +82,20 @@ export function Screen(props: ScreenProps): ReactNode {
   );
 }
 
-function Header({ title, subtitle, actions, leave, onLeave = goBack, className }: ScreenProps): ReactNode {
+function Header({
+  title,
+  subtitle,
+  actions,
+  leave,
+  className,
+}: ScreenProps & { className: string }): ReactNode {
   return (
     <View className={cn(className, "flex-row items-center gap-2 pb-2 pt-3 min-h-[68px]")}>
       {leave && (
         <IconButton
           icon={leave === "back" ? "arrow-left" : "close"}
           label={leave === "back" ? "Back" : "Close"}
-          onPress={onLeave}
+          onPress={goBack}
           className="-ml-1"
         />
       )}

@@ -10,11 +10,10 @@ interface SwitchRowProps {
   hint?: string;
   value: boolean;
   onChange(value: boolean): void;
-  className?: string;
 }
 
 /** The whole row is the switch. Its track is drawn, since a real one would be a second control inside the first. */
-export function SwitchRow({ label, hint, value, onChange, className }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactNode {
   return (
     <Touchable
       role="switch"
@@ -22,7 +21,7 @@ export function SwitchRow({ label, hint, value, onChange, className }: SwitchRow
       aria-checked={value}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      className={cn("flex-row items-center gap-3", className)}
+      className="flex-row items-center gap-3"
     >
       <View className="flex-1 gap-0.5">
         <Text variant="row">{label}</Text>

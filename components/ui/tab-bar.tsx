@@ -41,7 +41,7 @@ export function useTabBar(): TabBar {
 }
 
 /** One tab's options. A count of 0 shows no badge. */
-export function tab(title: string, icon: IconName, count = 0): BottomTabNavigationOptions {
+export function tab(title: string, icon: IconName, count: number = 0): BottomTabNavigationOptions {
   return {
     title,
     // Five equal shares of a phone would cut the longer names short.

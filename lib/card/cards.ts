@@ -1,7 +1,7 @@
 import type { EventKey } from "@/shared/card-format";
 import type { ApprovedRecord } from "@/shared/schemas/transactions";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import type { Tag } from "../tags/reader";
 import { Declined } from "./declined";
 import { openCard, type OpenCard } from "./open-card";

@@ -7,7 +7,7 @@ import { Refused } from "../api/errors";
 import type { Cards } from "../card/cards";
 import { declineBlocked, RolledBack } from "../card/declined";
 import type { OpenCard } from "../card/open-card";
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { isWrite } from "../outbox/entries";
 import type { Tag } from "../tags/reader";
 import { createUnanswered } from "./unanswered";

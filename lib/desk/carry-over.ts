@@ -4,7 +4,7 @@ import type { CardAccount } from "@/shared/schemas/cards";
 import type { Event } from "@/shared/schemas/events";
 
 import { Declined } from "../card/declined";
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import type { Inspection } from "../link/inspect";
 import { releaseTag } from "../link/link-tag";
 import type { Tag } from "../tags/reader";

@@ -3,7 +3,7 @@ import type { ActionReply } from "@/shared/schemas/cards";
 import type { Cards } from "../card/cards";
 import { Declined } from "../card/declined";
 import type { OpenCard } from "../card/open-card";
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { finishLink } from "../link/finish-link";
 import type { Work } from "../tap/listen";
 import { untouched, type TapResult } from "../tap/tap-state";

@@ -2,7 +2,7 @@ import type { CardAccount } from "@/shared/schemas/cards";
 
 import { isRefusal } from "../api/errors";
 import { Declined } from "../card/declined";
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { inspectTag, type Inspection } from "../link/inspect";
 import { linkTag, releaseTag } from "../link/link-tag";
 import { tagCheckKey } from "../tag-check/trial-card";

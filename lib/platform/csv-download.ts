@@ -1,3 +1,5 @@
+import { messageOf } from "../message-of";
+
 export interface CsvDownload {
   url: string;
   /** The whole value of the Authorization header. */
@@ -7,7 +9,7 @@ export interface CsvDownload {
 
 export class DownloadFailed extends Error {
   constructor(cause: unknown) {
-    super(`The export could not be downloaded: ${cause instanceof Error ? cause.message : cause}`, { cause });
+    super(`The export could not be downloaded: ${messageOf(cause)}`, { cause });
   }
 }
 

@@ -3,7 +3,7 @@ import { getAdapter } from "axios";
 import { getRandomValues } from "expo-crypto";
 import { v4 as uuidFrom } from "uuid";
 
-import type { CoreOptions } from "../core-types";
+import type { CoreOptions } from "../core";
 import type { Ports, Randomness } from "../ports";
 import type { TagReader } from "../tags/reader";
 import { claimStorage } from "./claim-storage";

@@ -1,4 +1,4 @@
-import type { CoreOptions } from "../core-types";
+import type { CoreOptions } from "../core";
 
 export function coreOptions(): CoreOptions {
   return {

@@ -1,3 +1,4 @@
+import equal from "fast-deep-equal";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { limits } from "@/shared/limits";
@@ -69,8 +70,7 @@ export function createTray({ ports, api }: { ports: Ports; api: Api }): Tray {
       .filter((band) => isOwn(band) || listed_uids.has(band.uid))
       .map(({ uid, label, event_id }) => ({ uid, label, event_id }))
       .sort((a, b) => isOwn(b) - isOwn(a) || a.label.localeCompare(b.label, "en", { numeric: true }));
-    if (JSON.stringify(wristbands) !== JSON.stringify(state.getState().wristbands))
-      state.setState({ wristbands });
+    if (!equal(wristbands, state.getState().wristbands)) state.setState({ wristbands });
   }
 
   async function download(): Promise<void> {

@@ -4,11 +4,12 @@ import { z } from "zod";
 import { type Wristband, wristband } from "@/shared/schemas/practice";
 
 import type { KeyValueStorage } from "../ports";
+import { parseStored } from "../storage/parse-stored";
 
 const key_prefix = "wristband/";
 
 const cachedWristband = wristband.extend({ uploaded: z.boolean() });
-export type CachedWristband = z.infer<typeof cachedWristband>;
+type CachedWristband = z.infer<typeof cachedWristband>;
 
 /** This phone's copies of the wristbands. A change shows only once it is stored, and rejects if it can't be. */
 export interface WristbandCache {
@@ -30,9 +31,12 @@ export function createWristbandCache(storage: KeyValueStorage): WristbandCache {
     wristbands.set(next.uid, next);
   }
 
+  /** A damaged copy is passed over, and the server's takes its place at the next refresh. */
   async function load(): Promise<void> {
     for (const key of await storage.getAllKeys()) {
-      const stored = key.startsWith(key_prefix) ? parse(await storage.getItem(key)) : null;
+      const stored = key.startsWith(key_prefix)
+        ? parseStored(cachedWristband, await storage.getItem(key))
+        : null;
       if (stored) wristbands.set(stored.uid, stored);
     }
   }
@@ -56,13 +60,4 @@ export function createWristbandCache(storage: KeyValueStorage): WristbandCache {
     change: (next) => inTurn(change, next),
     adopt: (theirs) => inTurn(adopt, theirs),
   };
-}
-
-/** A damaged copy is passed over, and the server's takes its place at the next refresh. */
-function parse(text: string | null): CachedWristband | null {
-  try {
-    return cachedWristband.parse(JSON.parse(text ?? ""));
-  } catch {
-    return null;
-  }
 }

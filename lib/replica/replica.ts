@@ -2,14 +2,33 @@ import equal from "fast-deep-equal";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import type { EventKey } from "@/shared/card-format";
 import { laterEdit } from "@/shared/menu-edits";
+import type { BlockReason, CardAccount } from "@/shared/schemas/cards";
 import type { MenuItem } from "@/shared/schemas/stall-work";
 
-import type { Replica, ReplicaState, SessionState } from "../core-types";
 import type { Entry } from "../outbox/entries";
 import type { Outbox } from "../outbox/outbox";
+import type { SessionState } from "../session/session-store";
 import type { EventCopies } from "./event-copies";
 import type { EventCopy } from "./event-copy";
+
+interface ReplicaState {
+  /** The workplace's stall's items in order: the server's with this phone's edits on top, deleted ones left out. */
+  menu: readonly MenuItem[];
+  /** The block list was last pulled more than 12 hours ago. */
+  block_list_stale: boolean;
+}
+
+/** What the phone knows of the workplace's event. Fields and items keep their identity unless they change. */
+export interface Replica {
+  state: StoreApi<ReplicaState>;
+  /** Throws when there is no workplace. */
+  key(): EventKey;
+  blockReason(card_uid: string): BlockReason | null;
+  /** Applies the server's word on one card at once, ahead of the next pull. */
+  learn(card: CardAccount): void;
+}
 
 type MenuEdit = Extract<Entry, { list: "menu_items" }>;
 

@@ -1,7 +1,6 @@
 import type { Api } from "../api/api";
 import type { Client, Destination } from "../api/client";
 import { isRefusal } from "../api/errors";
-import type { Session } from "../core-types";
 import type { SecretStorage } from "../ports";
 import type { EventCopies } from "../replica/event-copies";
 import { mustRead, succeeds } from "../storage/errors";
@@ -10,10 +9,15 @@ import type { ServerClock } from "./server-clock";
 import { signedOut, type SessionStore } from "./session-store";
 import { tokenKey } from "./token-key";
 
-export interface Account extends Pick<
-  Session,
-  "setServer" | "requestCode" | "verifyCode" | "signOut" | "authorization"
-> {
+export interface Account {
+  /** Takes an address as people type it, checks that a Tapline server answers there, and keeps it. */
+  setServer(address: string): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  verifyCode(email: string, code: string): Promise<void>;
+  /** The outbox and the upload-only token stay. Works offline, except `everywhere`, which revokes that token too. */
+  signOut(how?: { everywhere: boolean }): Promise<void>;
+  /** For a download that goes around `Api`. */
+  authorization(): string | null;
   api: Api;
   /** Null unless that user has signed in on this phone at the present address. */
   uploadDestination(user_id: string): Promise<Destination | null>;
@@ -60,7 +64,7 @@ export async function openAccount(parts: Parts): Promise<Account> {
     }
   };
 
-  async function signOut({ everywhere } = { everywhere: false }): Promise<void> {
+  async function signOut({ everywhere }: { everywhere: boolean } = { everywhere: false }): Promise<void> {
     if (everywhere) await api("signOut", { everywhere });
     const destination = { server_url: state().server_url, token };
     await endSignIn(null);

@@ -1,14 +1,17 @@
 import type { Event, EventWithMemberships, Membership, Role } from "@/shared/schemas/events";
 
 import { isBusy, isRefusal, Unreachable } from "../api/errors";
-import type { Session, Workplace } from "../core-types";
 import type { EventCopies } from "../replica/event-copies";
 import type { Account } from "./account";
 import { pullPages } from "./pull-pages";
 import type { ServerClock } from "./server-clock";
-import type { SessionStore } from "./session-store";
+import type { SessionStore, Workplace } from "./session-store";
 
-export interface Workplaces extends Pick<Session, "refreshEvents" | "enter" | "leave"> {
+export interface Workplaces {
+  refreshEvents(): Promise<void>;
+  /** Pulls first. Offline it succeeds only if this phone already has the event's key. */
+  enter(event_id: string, role: Role, stall_id: string | null): Promise<void>;
+  leave(): Promise<void>;
   /** Pulls the workplace's event, if there is one. Resolves true if the server sent everything afresh. */
   pull(): Promise<boolean>;
 }

@@ -1,9 +1,9 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { isBusy, Unreachable } from "../api/errors";
-import type { Sync, SyncState } from "../core-types";
+import { messageOf } from "../message-of";
 import type { Outbox } from "../outbox/outbox";
-import type { Ports } from "../ports";
+import type { Ports, Unsubscribe } from "../ports";
 import type { LiveReplica } from "../replica/replica";
 import type { Account } from "../session/account";
 import type { SessionStore } from "../session/session-store";
@@ -11,6 +11,24 @@ import type { Workplaces } from "../session/workplaces";
 import type { Ending } from "./back-off";
 import type { Pusher } from "./pusher";
 import { Scheduler } from "./scheduler";
+
+export interface SyncState {
+  /** Our server answered the last request. */
+  online: boolean;
+  running: boolean;
+  /** Why the last sync left entries pending, in words for the Sync queue screen. */
+  problem: string | null;
+}
+
+export interface Sync {
+  state: StoreApi<SyncState>;
+  /** Resolves when a sync that began after this call has ended, well or not. Never rejects. */
+  now(): Promise<void>;
+  /** "Retry now": failed entries become pending again, and a sync runs. */
+  retry(): Promise<void>;
+  /** Starts syncing by itself: after each entry, on a network change and every 30 s. */
+  start(): Unsubscribe;
+}
 
 interface Parts {
   ports: Ports;
@@ -99,7 +117,7 @@ export function createSync({
 
 function describe(failure: unknown): string {
   if (failure instanceof Unreachable) return unreachableProblems[failure.why];
-  const message = failure instanceof Error ? failure.message : String(failure);
+  const message = messageOf(failure);
   return isBusy(failure) ? `The server can't take records just now: ${message}` : message;
 }
 

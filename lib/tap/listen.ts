@@ -1,6 +1,7 @@
 import { Refused, Unreachable } from "../api/errors";
 import { Declined } from "../card/declined";
 import { Unconfirmed } from "../card/write-card";
+import { messageOf } from "../message-of";
 import { TagFailure } from "../tags/commands";
 import type { Scan, ScanEnd, Tag } from "../tags/reader";
 import { promptWords, type Prompt, type TapResult, type TapStage, type Verdict } from "./tap-state";
@@ -42,6 +43,6 @@ function asDecline(failure: unknown): Declined {
   if (failure instanceof Declined) return failure;
   if (failure instanceof Unreachable)
     return new Declined("Needs connection", "Try again when the server answers.");
-  const message = failure instanceof Error ? failure.message : String(failure);
+  const message = messageOf(failure);
   return new Declined(failure instanceof Refused ? "Refused" : "Something went wrong", message);
 }

@@ -1,7 +1,7 @@
 import type { CardWrite } from "@/shared/schemas/transactions";
 import { isUndo } from "@/shared/shift-totals";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { isWrite, type WriteEntry } from "../outbox/entries";
 import type { ScreenMemory } from "../screen-memory";
 import { resultOf, type Job } from "./tap-state";

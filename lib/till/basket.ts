@@ -1,15 +1,16 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
 import { limits } from "@/shared/limits";
 import type { MenuItem } from "@/shared/schemas/stall-work";
 import type { SoldItem } from "@/shared/schemas/transactions";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { approvedIn } from "../outbox/entries";
 import type { BasketLine, ScreenMemory } from "../screen-memory";
 import { onSeatChange, vendorSeat } from "./seat";
 
-export interface BasketState {
+interface BasketState {
   /** The visible items. While the basket has lines they stay as they were, so no tile moves under a thumb. */
   menu: readonly MenuItem[];
   /** A menu item's line has the item's id as its `key`. */
@@ -35,9 +36,7 @@ export function createBasket(core: Core, memory: ScreenMemory): Basket {
 
   function followMenu(): void {
     const visible = core.replica.state.getState().menu.filter(({ hidden }) => !hidden);
-    const { menu } = state.getState();
-    const unchanged = visible.length === menu.length && visible.every((item, index) => item === menu[index]);
-    if (!unchanged) state.setState({ menu: visible });
+    if (!shallow<readonly MenuItem[]>(visible, state.getState().menu)) state.setState({ menu: visible });
   }
 
   function show(next: readonly BasketLine[]): void {

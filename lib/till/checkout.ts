@@ -6,7 +6,7 @@ import type { Cards } from "../card/cards";
 import { declineBlocked, Declined } from "../card/declined";
 import { sameSlot, slotWrittenBy, type OpenCard } from "../card/open-card";
 import type { Change } from "../card/write-card";
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import type { Tag } from "../tags/reader";
 import { resultOf, untouched, type TapResult } from "../tap/tap-state";
 import type { Tapper } from "../tap/tapper";

@@ -1,6 +1,6 @@
 import { menuItem, type MenuItem } from "@/shared/schemas/stall-work";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { addAsVendor } from "./seat";
 
 export type ItemDetails = Pick<MenuItem, "name" | "price_minor" | "category">;

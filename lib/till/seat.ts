@@ -1,6 +1,6 @@
 import type { PushList, PushLists } from "@/shared/schemas/sync";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 
 /** A vendor at their stall. */
 export interface Seat {

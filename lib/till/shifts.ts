@@ -1,14 +1,15 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { shift as shiftRules, type Shift, type ShiftTotals } from "@/shared/schemas/stall-work";
 import type { ApprovedRecord } from "@/shared/schemas/transactions";
 import { totalsOf } from "@/shared/shift-totals";
 
-import type { Core } from "../core-types";
+import type { Core } from "../core";
 import { approvedIn, type Entry } from "../outbox/entries";
 import { addAsVendor, onSeatChange, vendorSeat } from "./seat";
 
-export interface ShiftState {
+interface ShiftState {
   open: Shift | null;
   /** The open shift's latest sale. */
   last_sale: { record: ApprovedRecord; undone: boolean } | null;
@@ -31,14 +32,8 @@ const noShift: ShiftState = { open: null, last_sale: null };
 
 export function createShifts(core: Core): Shifts {
   const state = createStore<ShiftState>(() => noShift);
-  let changing: Promise<unknown> = Promise.resolve();
-
-  /** One at a time, so that a double press opens or closes once. */
-  function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-    const result = changing.then(change);
-    changing = result.catch(() => undefined);
-    return result;
-  }
+  /** One change at a time, so that a double press opens or closes once. */
+  const inTurn = pLimit(1);
 
   function after(current: ShiftState, entry: Entry): ShiftState {
     if (entry.list === "shifts") {

@@ -13,7 +13,7 @@ export const verifyRequest = z.object({
     .regex(/^\d{6}$/, "must be six digits"),
 });
 
-export const user = z.object({ id: userId, email });
+const user = z.object({ id: userId, email });
 export type User = z.infer<typeof user>;
 
 export const verifyReply = z.object({

@@ -85,14 +85,11 @@ export const linkRequest = actionRequest.extend({
   /** The tag is not linked yet, so an account left by an abandoned link takes this label, unless it is owed money. */
   unfinished: z.boolean().default(false),
 });
-export type LinkRequest = z.input<typeof linkRequest>;
 
 export const cardlessRefundRequest = actionRequest.extend({ method: orNull(method) });
-export type CardlessRefundRequest = z.input<typeof cardlessRefundRequest>;
 
 /** `new_uid` is linked under the old card's label and is owed the old card's money. The reply is its account. */
 export const replaceRequest = actionRequest.extend({ new_uid: cardUid });
-export type ReplaceRequest = z.input<typeof replaceRequest>;
 
 /**
  * `event_id` is the new event. The server stores `record`, the write that emptied the card, if it is given;
@@ -100,7 +97,6 @@ export type ReplaceRequest = z.input<typeof replaceRequest>;
  * given. The reply is the new account.
  */
 export const carryInRequest = actionRequest.extend({ from_event_id: id, record: orNull(approvedRecord) });
-export type CarryInRequest = z.input<typeof carryInRequest>;
 
 /** Asked before the desk writes to a card, with the base that it means to write on. */
 export const deskCheckRequest = eventScope.extend({

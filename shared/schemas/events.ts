@@ -3,10 +3,10 @@ import { z } from "zod";
 import { isCurrency } from "../currency";
 import { email, id, name, orNull, timestamp, userId } from "./fields";
 
-export const role = z.enum(["admin", "vendor"]);
+const role = z.enum(["admin", "vendor"]);
 export type Role = z.infer<typeof role>;
 
-export const closePolicy = z.enum(["refund", "carry_over"]);
+const closePolicy = z.enum(["refund", "carry_over"]);
 export type ClosePolicy = z.infer<typeof closePolicy>;
 
 export const event = z.object({
@@ -67,11 +67,10 @@ export const invitation = z
     path: ["stall_id"],
     error: "is needed for a vendor, and not for an admin",
   });
-export type Invitation = z.input<typeof invitation>;
 
 export const membershipList = z.object({ memberships: z.array(membership) });
 
-export const eventWithMemberships = event.extend({ memberships: z.array(membership) });
+const eventWithMemberships = event.extend({ memberships: z.array(membership) });
 export type EventWithMemberships = z.infer<typeof eventWithMemberships>;
 
 export const eventList = z.object({ events: z.array(eventWithMemberships) });

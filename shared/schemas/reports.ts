@@ -55,7 +55,7 @@ export const books = z.object({
 });
 export type Books = z.infer<typeof books>;
 
-export const findingKind = z.enum([...unexplainedCause.options, "owed"]);
+const findingKind = z.enum([...unexplainedCause.options, "owed"]);
 export type FindingKind = z.infer<typeof findingKind>;
 
 /** A card that needs an admin's eye. Its chain is GET /transactions with its `card_uid`. */
@@ -76,7 +76,7 @@ export type FindingPage = z.infer<typeof findingPage>;
 
 export const reviewRequest = eventScope.extend({ note: note.min(1, "must not be empty") });
 
-export const till = z.object({
+const till = z.object({
   device_id: z.string(),
   stall_id: id.nullable(),
   stall_name: z.string().nullable(),

@@ -43,14 +43,14 @@ export const shift = z.object({
 export type Shift = z.infer<typeof shift>;
 
 /** Undone sales are left out. */
-export const shiftTotals = z.object({
+const shiftTotals = z.object({
   sales_count: total,
   sales_minor: total,
   top_items: z.array(z.object({ name: z.string(), qty: count, sales_minor: total })),
 });
 export type ShiftTotals = z.infer<typeof shiftTotals>;
 
-export const shiftSummary = shift.extend({
+const shiftSummary = shift.extend({
   ...shiftTotals.shape,
   note: z.string(),
   vendor_email: z.string().nullable(),

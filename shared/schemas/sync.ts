@@ -37,7 +37,7 @@ export const pushRequest = eventScope.extend({
 });
 export type PushRequest = z.input<typeof pushRequest>;
 
-export const pushResult = z.discriminatedUnion("outcome", [
+const pushResult = z.discriminatedUnion("outcome", [
   z.object({ id: z.string(), outcome: z.enum(["stored", "duplicate"]) }),
   z.object({
     id: z.string().nullable(),
@@ -64,8 +64,7 @@ export const pullQuery = eventScope.extend({
   limit: z.coerce.number().pipe(z.int32().min(1)).optional(),
 });
 
-export const blockListEntry = z.object({ card_uid: cardUid, blocked_at: timestamp, reason: blockReason });
-export type BlockListEntry = z.infer<typeof blockListEntry>;
+const blockListEntry = z.object({ card_uid: cardUid, blocked_at: timestamp, reason: blockReason });
 
 export const pullReply = z.object({
   cursor: z.string(),

@@ -23,7 +23,7 @@ export type TransactionType = z.infer<typeof transactionType>;
 export const transactionStatus = z.enum(["approved", "declined", "conflict"]);
 export type TransactionStatus = z.infer<typeof transactionStatus>;
 
-export const conflictReason = z.enum(["duplicate", "blocked", "gap", "mismatch"]);
+const conflictReason = z.enum(["duplicate", "blocked", "gap", "mismatch"]);
 export type ConflictReason = z.infer<typeof conflictReason>;
 
 export const method = z.enum(["cash", "external"]);
@@ -98,7 +98,7 @@ export const transaction = declinedRecord.extend({
 });
 export type Transaction = z.infer<typeof transaction>;
 
-export const transactionFilters = eventScope.extend({
+const transactionFilters = eventScope.extend({
   type: transactionType.optional(),
   status: transactionStatus.optional(),
   stall_id: id.optional(),

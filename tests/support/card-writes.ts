@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 import { linkMark, markOf } from "@/shared/mark";
 import type { Entry } from "@/shared/reconcile/chain";
 
-export const festivalStart = Date.parse("2026-07-10T18:00:00Z");
+const festivalStart = Date.parse("2026-07-10T18:00:00Z");
 
 export function atMinute(minute: number) {
   return new Date(festivalStart + minute * 60_000).toISOString();

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { openCore } from "@/lib/core";
-import type { Core, CoreOptions } from "@/lib/core-types";
+import { openCore, type Core, type CoreOptions } from "@/lib/core";
 import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
 import type { MenuItem } from "@/shared/schemas/stall-work";
 import type { CardWrite } from "@/shared/schemas/transactions";

@@ -4,8 +4,8 @@ import { TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "@/hooks/use-colors";
 
-import type { Option } from "../chips";
 import { cn } from "../cn";
+import type { Option } from "../options";
 import { SwitchRow } from "../switch-row";
 import { DateInput } from "./date-input";
 import { FieldFrame, type FrameProps, inputClass } from "./field-frame";

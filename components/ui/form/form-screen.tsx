@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from "@react-n
 import { type FormikValues, useFormikContext } from "formik";
 import { type ReactNode, useState } from "react";
 
-import { Screen, type ScreenProps } from "../screen";
+import { Screen } from "../screen";
 import { DiscardDialog } from "./discard-dialog";
 import { Form, type FormProps, SubmitButton } from "./form";
 
@@ -12,8 +12,7 @@ export interface SubmitProps {
 }
 
 type FormScreenProps<Values extends FormikValues, Output> = FormProps<Values, Output> &
-  SubmitProps &
-  Pick<ScreenProps, "title" | "subtitle" | "actions" | "leave">;
+  SubmitProps & { title: string };
 
 /** A full-screen form, with its button at the thumb. Leaving it is up to `onSubmit`: see `goBack`. */
 export function FormScreen<Values extends FormikValues, Output>(
@@ -21,9 +20,7 @@ export function FormScreen<Values extends FormikValues, Output>(
 ): ReactNode {
   const {
     title,
-    subtitle,
-    actions,
-    leave = "close",
+
     submitLabel,
     needsConnection,
     children,
@@ -32,7 +29,8 @@ export function FormScreen<Values extends FormikValues, Output>(
   return (
     <Form {...form}>
       <Screen
-        {...{ title, subtitle, actions, leave }}
+        title={title}
+        leave="close"
         width="form"
         contentClassName="gap-4"
         footer={<SubmitButton label={submitLabel} needsConnection={needsConnection} />}

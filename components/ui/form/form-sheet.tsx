@@ -10,7 +10,7 @@ type GuardedSheetProps = Omit<SheetProps, "footer"> & SubmitProps;
 
 /** A form of a field or two in a bottom sheet. It closes once `onSubmit` has succeeded, and opens afresh. */
 export function FormSheet<Values extends FormikValues, Output>(
-  props: Omit<FormProps<Values, Output>, "clearOnSave"> & GuardedSheetProps,
+  props: FormProps<Values, Output> & GuardedSheetProps,
 ): ReactNode {
   const { visible = true, schema, initialValues, onSubmit, ...sheet } = props;
 

@@ -12,14 +12,12 @@ export interface FormProps<Values extends FormikValues, Output> {
   initialValues: Values;
   /** What it throws is shown above the submit button, and the fields keep what was typed. */
   onSubmit(output: Output): unknown;
-  /** Go back to `initialValues` after a save, for a form that is filled in again and again. */
-  clearOnSave?: boolean;
   children: ReactNode;
 }
 
 /** Draws nothing itself. Fields read their values from it by name, and so does formik's `useFormikContext`. */
 export function Form<Values extends FormikValues, Output>(props: FormProps<Values, Output>): ReactNode {
-  const { schema, initialValues, onSubmit, clearOnSave, children } = props;
+  const { schema, initialValues, onSubmit, children } = props;
   // Formik lets a second submit through, such as Enter and a press together.
   const saving = useRef<Promise<void> | null>(null);
 
@@ -27,7 +25,7 @@ export function Form<Values extends FormikValues, Output>(props: FormProps<Value
     form.setStatus(undefined);
     try {
       await onSubmit(schema.parse(values));
-      form.resetForm({ values: clearOnSave ? initialValues : values });
+      form.resetForm({ values });
     } catch (error) {
       form.setStatus(errorMessage(error));
     }

@@ -5,8 +5,8 @@ import { Platform, View } from "react-native";
 import { useColors } from "@/hooks/use-colors";
 
 import { Button } from "../button";
-import type { Option } from "../chips";
 import { cn } from "../cn";
+import type { Option } from "../options";
 import { Sheet } from "../sheet";
 import { FieldFrame, type FrameProps, inputClass } from "./field-frame";
 import { Opener } from "./opener";

@@ -5,7 +5,7 @@ import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
 import type { Reachable } from "../../support/server";
 import { axeFaults, cutOffText, smallTargets } from "./audit";
 
-export const screens = {
+const screens = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   tablet: { width: 1024, height: 768 },
