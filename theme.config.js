@@ -8,8 +8,6 @@ const colors = {
   border: { light: "#E0E9E3", dark: "#243547" },
   /** The edge of a field, which has to be found in sunlight. */
   outline: { light: "#84928A", dark: "#61768A" },
-  /** Decoration only: it never carries text. */
-  accent: { light: "#8FBF6A", dark: "#A8D485" },
   scrim: { light: "#0D1B2A80", dark: "#000000A6" },
 
   /** Text on any of the five tones below. */

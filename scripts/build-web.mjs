@@ -4,24 +4,14 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-const sourceFolders = [
-  "app",
-  "assets",
-  "components",
-  "constants",
-  "hooks",
-  "lib",
-  "plugins",
-  "public",
-  "shared",
-];
+const sourceFolders = ["app", "assets", "components", "constants", "hooks", "lib", "plugins", "shared"];
 const stampFile = "dist/web/.sources";
 
 const sources = [
   ...readdirSync(".").filter((name) => /\.(js|ts|json|css)$/.test(name)),
-  ...sourceFolders
-    .filter((folder) => existsSync(folder))
-    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name))),
+  ...sourceFolders.flatMap((folder) =>
+    readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
+  ),
 ].filter((path) => statSync(path).isFile());
 
 const hash = createHash("sha256");

@@ -1,5 +1,7 @@
 import { chromium } from "playwright-core";
 
+import { findChromium } from "./chromium";
+
 /** Draws assets/images. Run it with `npm run icons` after changing the mark. */
 
 const sage = "#4A7C59";
@@ -30,7 +32,7 @@ const images = [
 ];
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium" });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { name, size_px, shapes } of images) {

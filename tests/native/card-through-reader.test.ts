@@ -8,14 +8,14 @@ import { inspectTag } from "@/lib/link/inspect";
 import { linkTag } from "@/lib/link/link-tag";
 import { openOutbox } from "@/lib/outbox/outbox";
 import { TagFailure } from "@/lib/tags/commands";
-import { currentSlot, decodeSlots } from "@/shared/card-format";
+import { slotOn } from "@/scripts/rig/slot-on";
 
 import { nfc } from "./support/phone";
 import { openTill, outcome, pass, scanned, tap, wristband } from "./support/reader-rig";
 
 const key = { event_id: "11111111-1111-4111-8111-111111111111", card_key: "ab".repeat(32) };
 
-const balanceOn = (chip) => currentSlot(decodeSlots(key, chip.uid, chip.peek(4, 15))).slot.balance_minor;
+const balanceOn = (chip) => slotOn(chip, key).balance_minor;
 
 /** The real write path and outbox on the phone's own reader and storage, with a wristband that holds 1,500. */
 async function tillWithGuest(model) {

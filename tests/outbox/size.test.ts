@@ -5,7 +5,7 @@ import { describe, expect, it } from "vitest";
 import { MemoryStorage } from "@/scripts/rig/memory-storage";
 
 import { cardUid, pay, sale, shiftEntry, someTill } from "../support/sales";
-import { acknowledgeAll, idsIn, sell, start } from "./helpers";
+import { acknowledgeAll, idsIn, sell, start } from "./till-outbox";
 
 const { event_id } = someTill;
 

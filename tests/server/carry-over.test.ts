@@ -1,11 +1,8 @@
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect, it } from "vitest";
 
+import { server } from "../support/file-server";
 import { ledgerAt, newLedger } from "../support/ledger";
-import { addMember, createEvent, startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+import { addMember, createEvent } from "../support/server";
 
 async function twoSummers(details = {}) {
   const last = await newLedger(server);

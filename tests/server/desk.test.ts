@@ -1,14 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { writeAfter } from "../support/card-writes";
+import { server } from "../support/file-server";
 import { newLedger, newUid } from "../support/ledger";
-import { startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 const refusal = (status: number, code?: string) => ({ status, ...(code && { code }) });
 

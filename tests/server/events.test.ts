@@ -1,10 +1,7 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import { createEvent, setUpFestival, signIn, startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+import { server } from "../support/file-server";
+import { createEvent, setUpFestival, signIn } from "../support/server";
 
 describe("an event", () => {
   test("makes its maker its admin, and never shows its card key", async () => {

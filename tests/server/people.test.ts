@@ -1,19 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import {
-  addMember,
-  newEmail,
-  setUpFestival,
-  signIn,
-  startTestServer,
-  type TestServer,
-} from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+import { server } from "../support/file-server";
+import { addMember, newEmail, setUpFestival, signIn } from "../support/server";
 
 const ownMembership = async (person) => (await person.call("listEvents", {})).events[0].memberships[0];
 
@@ -38,11 +28,11 @@ describe("inviting", () => {
 
   test("someone already signed in joins by opening their events", async () => {
     const { admin, event } = await setUpFestival(server);
-    const helper = await signIn(server);
-    await admin.call("invite", { event_id: event.id, invited_email: helper.user.email, role: "admin" });
-    await expect(helper.call("listStalls", { event_id: event.id })).rejects.toMatchObject({ status: 403 });
-    expect(await ownMembership(helper)).toMatchObject({ role: "admin", status: "active" });
-    expect((await helper.call("listStalls", { event_id: event.id })).stalls).toHaveLength(1);
+    const colleague = await signIn(server);
+    await admin.call("invite", { event_id: event.id, invited_email: colleague.user.email, role: "admin" });
+    await expect(colleague.call("listStalls", { event_id: event.id })).rejects.toMatchObject({ status: 403 });
+    expect(await ownMembership(colleague)).toMatchObject({ role: "admin", status: "active" });
+    expect((await colleague.call("listStalls", { event_id: event.id })).stalls).toHaveLength(1);
   });
 
   test("an admin who takes a stall has both roles at once", async () => {

@@ -1,12 +1,8 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { atMinute } from "../support/card-writes";
+import { server } from "../support/file-server";
 import { newLedger } from "../support/ledger";
-import { startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 describe("the pull", () => {
   it("carries blocks, unblocks and menu changes since its cursor, and nothing twice", async () => {

@@ -1,15 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { atMinute, writeAfter } from "../support/card-writes";
+import { server } from "../support/file-server";
 import { callerAt } from "../support/http";
 import { newLedger, newUid, type Upload } from "../support/ledger";
-import { startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 describe("a till's upload", () => {
   it("books a sale once, however often it is sent, and refuses other content under its id", async () => {

@@ -1,17 +1,13 @@
 import { randomUUID } from "node:crypto";
 
 import { parse } from "csv-parse/sync";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { logAsCsv } from "@/server/reports/csv";
 
 import { atMinute, writeAfter } from "../support/card-writes";
+import { server } from "../support/file-server";
 import { newLedger, type Upload } from "../support/ledger";
-import { startTestServer, type TestServer } from "../support/server";
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 describe("the log", () => {
   it("filters, and pages through records of one instant without losing any", async () => {

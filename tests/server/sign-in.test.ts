@@ -1,16 +1,13 @@
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { limits } from "@/shared/limits";
 
+import { server } from "../support/file-server";
 import { callerAt } from "../support/http";
 import { newEmail, setUpFestival, signIn, startTestServer, type TestServer } from "../support/server";
 
 const minutes = 60_000;
 const days = 24 * 60 * minutes;
-
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
 
 async function askForCode(email = newEmail()) {
   await server.call("requestCode", { email });

@@ -1,6 +1,4 @@
-import { currentSlot, decodeSlots, type EventKey } from "@/shared/card-format";
-
-import { openCore } from "@/lib/core";
+import type { Core } from "@/lib/core";
 import { createEmulatedReader } from "@/lib/emulator/emulated-reader";
 import { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import type { ModelName } from "@/lib/emulator/models";
@@ -11,6 +9,9 @@ import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
 import type { Platform } from "@/scripts/rig/memory-storage";
 import { tap, walkAway } from "@/scripts/rig/operator";
 import { seededRandom } from "@/scripts/rig/seeded-random";
+import { slotOn } from "@/scripts/rig/slot-on";
+import { startCore } from "@/scripts/rig/start-core";
+import type { EventKey, Slot } from "@/shared/card-format";
 import type { Membership } from "@/shared/schemas/events";
 
 import type { Festival, Reachable } from "./server";
@@ -37,42 +38,41 @@ export class Handset {
     email: string,
     { event_id, role, stall_id }: Pick<Membership, "event_id" | "role" | "stall_id">,
     platform?: Platform,
-  ) {
+  ): Promise<Handset> {
     const handset = new Handset(server, platform);
-    const { session, shifts } = await handset.restart();
-    await session.requestCode(email);
-    await session.verifyCode(email, await server.codeFor(email));
-    await session.refreshEvents();
-    await session.enter(event_id, role, stall_id);
-    if (stall_id) await shifts.open("");
+    const phone = await handset.restart();
+    await signInOn(phone, server, email);
+    await phone.session.enter(event_id, role, stall_id);
+    if (stall_id) await phone.shifts.open("");
     return handset;
   }
 
-  static desk(server: Reachable, { admin, event }: Pick<Festival, "admin" | "event">) {
+  static desk(server: Reachable, { admin, event }: Pick<Festival, "admin" | "event">): Promise<Handset> {
     return Handset.open(server, admin.user.email, { event_id: event.id, role: "admin", stall_id: null });
   }
 
-  static till(server: Reachable, { vendor }: Pick<Festival, "vendor">, platform?: Platform) {
+  static till(
+    server: Reachable,
+    { vendor }: Pick<Festival, "vendor">,
+    platform?: Platform,
+  ): Promise<Handset> {
     return Handset.open(server, vendor.user.email, vendor.membership, platform);
   }
 
-  async restart() {
-    this.ports.storage.restart();
-    this.ports.clock.cancelTimers();
+  async restart(): Promise<Phone> {
     const reader = (this.reader = createEmulatedReader());
-    const options = {
+    const core = await startCore(this.ports, {
       default_server_url: this.server.url,
-      require_https: false,
       acknowledged_budget_bytes: 65_536,
-    };
-    return (this.phone = await assemblePhone(await openCore(this.ports, options), () => reader));
+    });
+    return (this.phone = await assemblePhone(core, () => reader));
   }
 
-  get screen() {
+  get screen(): TapState {
     return this.phone.tapper.state.getState();
   }
 
-  tap(chip: EmulatedTag, interruption?: Interruption) {
+  tap(chip: EmulatedTag, interruption?: Interruption): Promise<TapState> {
     return tap(this.phone, this.reader, present(chip, interruption));
   }
 
@@ -83,23 +83,37 @@ export class Handset {
     return verdict;
   }
 
-  ringUp(amount_minor: number) {
+  ringUp(amount_minor: number): void {
     this.phone.basket.clear();
     this.phone.basket.addAmount(amount_minor);
     this.phone.checkout.charge();
   }
 
-  sell(chip: EmulatedTag, amount_minor: number) {
+  sell(chip: EmulatedTag, amount_minor: number): Promise<TapState> {
     this.ringUp(amount_minor);
     return this.finish(chip);
   }
 
-  startLink(holder_label: string | null, amount_minor: number) {
+  startLink(holder_label: string | null, amount_minor: number): void {
     this.phone.desk.link({ holder_label, opening: { amount_minor, method: "cash" } });
   }
 
+  topUp(chip: EmulatedTag, amount_minor: number, how: { override?: boolean } = {}): Promise<TapState> {
+    this.phone.desk.topUp({ amount_minor, method: "cash", ...how });
+    return this.finish(chip);
+  }
+
+  refund(chip: EmulatedTag): Promise<TapState> {
+    this.phone.desk.refund(chip.uid, { method: "cash" });
+    return this.finish(chip);
+  }
+
   /** A new card with this much on it. */
-  async issue(amount_minor: number, holder_label = "Guest A", chip = blankTag()) {
+  async issue(
+    amount_minor: number,
+    holder_label: string = "Guest A",
+    chip: EmulatedTag = blankTag(),
+  ): Promise<EmulatedTag> {
     this.startLink(holder_label, amount_minor);
     const verdict = await this.finish(chip);
     if (verdict.stage !== "done") throw new Error(`The link ended as ${JSON.stringify(verdict)}`);
@@ -107,12 +121,18 @@ export class Handset {
   }
 
   /** What the card itself holds. */
-  read(chip: EmulatedTag, key: EventKey = this.phone.replica.key()) {
-    return currentSlot(decodeSlots(key, chip.uid, chip.peek(4, 15)))?.slot;
+  read(chip: EmulatedTag, key: EventKey = this.phone.replica.key()): Slot | undefined {
+    return slotOn(chip, key);
   }
 }
 
-export function blankTag(model?: ModelName, auth0?: "at_once" | "next_power_up") {
+export async function signInOn({ session }: Core, server: Reachable, email: string): Promise<void> {
+  await session.requestCode(email);
+  await session.verifyCode(email, await server.codeFor(email));
+  await session.refreshEvents();
+}
+
+export function blankTag(model?: ModelName, auth0?: "at_once" | "next_power_up"): EmulatedTag {
   return EmulatedTag.blank({
     uid: `04${random.uuid().slice(-12)}`.toUpperCase(),
     random: random.fraction,

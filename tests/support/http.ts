@@ -35,7 +35,7 @@ export function callerAt(url: string, token?: string): Caller {
     });
   };
 
-  const call = async (name: RouteName, request: Record<string, unknown>) => {
+  const call = async (name: RouteName, request: Record<string, unknown>): Promise<unknown> => {
     const response = await send(name, request);
     const body = response.status === 204 ? undefined : await response.json();
     if (!response.ok) throw new Refused(response.status, body.error.code, body.error.message);

@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import type { NewEntry } from "@/lib/outbox/entries";
 import type { WriteJournal } from "@/lib/outbox/write-journal";
 import { linkMark } from "@/shared/mark";
-import type { CardWrite } from "@/shared/schemas/transactions";
+import type { ApprovedRecord, CardWrite } from "@/shared/schemas/transactions";
 
-export function cardUid(number: number) {
+export function cardUid(number: number): string {
   return `04${number.toString(16).toUpperCase().padStart(12, "0")}`;
 }
 
@@ -43,12 +43,12 @@ export function sale(more: Partial<CardWrite> = {}): CardWrite {
   };
 }
 
-export async function pay(journal: WriteJournal, write = sale()) {
+export async function pay(journal: WriteJournal, write: CardWrite = sale()): Promise<ApprovedRecord> {
   await journal.begin(write);
   return journal.confirm();
 }
 
-export function shiftEntry(id: string, closed_at: string | null, till = someTill): NewEntry {
+export function shiftEntry(id: string, closed_at: string | null, till: typeof someTill = someTill): NewEntry {
   const { event_id, actor_user_id: user_id, stall_id, device_id } = till;
   const opened_at = "2027-07-02T17:00:00.000Z";
   const body = { id, stall_id, vendor_user_id: user_id, device_id, opened_at, closed_at, note: "" };

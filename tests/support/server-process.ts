@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { once } from "node:events";
 import { resolve } from "node:path";
 
@@ -16,10 +16,16 @@ export interface ServerProcess extends Reachable {
   stop(signal?: NodeJS.Signals): Promise<Ended>;
 }
 
+interface Launched {
+  child: ChildProcessWithoutNullStreams;
+  output: Omit<Ended, "code">;
+  ended: Promise<Ended>;
+}
+
 /** The `tapline` command, run from this checkout's sources. */
 export const fromSource = [process.execPath, "--import", "tsx", resolve("server/cli.ts")];
 
-function launch([program, ...args]: string[], settings: Record<string, string>, cwd?: string) {
+function launch([program, ...args]: string[], settings: Record<string, string>, cwd?: string): Launched {
   // Only the settings given, so that a developer's own database or mail server is never touched.
   const env: Partial<NodeJS.ProcessEnv> = { PATH: process.env.PATH, PORT: "0", ...settings };
   const child = spawn(program, args, { cwd, env: env as NodeJS.ProcessEnv });
@@ -40,7 +46,7 @@ export function runCommand(
 
 export async function startServerProcess(
   settings: Record<string, string>,
-  command = fromSource,
+  command: string[] = fromSource,
   cwd?: string,
 ): Promise<ServerProcess> {
   const { child, output, ended } = launch(command, settings, cwd);

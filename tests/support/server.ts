@@ -34,7 +34,7 @@ export interface TestServer extends RunningServer, Caller, Reachable {
   advance(ms: number): void;
 }
 
-/** The real server on an empty database. Start one a file: festivals on it don't touch each other. */
+/** The real server on an empty database. */
 export async function startTestServer(options: Partial<ServerOptions> = {}): Promise<TestServer> {
   const database = options.storage ? undefined : await emptyDatabase();
   const codes = new Map<string, string>();
@@ -65,11 +65,11 @@ export async function startTestServer(options: Partial<ServerOptions> = {}): Pro
   };
 }
 
-export function newEmail(who = "user"): string {
+export function newEmail(who: string = "user"): string {
   return `${who}-${randomUUID().slice(0, 8)}@example.org`;
 }
 
-export async function signIn(server: Reachable, email = newEmail()): Promise<Person> {
+export async function signIn(server: Reachable, email: string = newEmail()): Promise<Person> {
   const { call } = callerAt(server.url);
   await call("requestCode", { email });
   const session = await call("verifyCode", { email, code: await server.codeFor(email) });

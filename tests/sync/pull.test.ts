@@ -1,9 +1,10 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import { pullPages } from "@/lib/session/pull-pages";
 
+import { server } from "../support/file-server";
 import { cardUid } from "../support/sales";
-import { addMember, setUpFestival, startTestServer, type TestServer } from "../support/server";
+import { addMember, setUpFestival } from "../support/server";
 import {
   blockCard,
   editMenu,
@@ -16,12 +17,6 @@ import {
   startApp,
   type Phone,
 } from "./vendor-phone";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 
 const lost_uid = "04AABBCCDDEE01";
 const menuOf = ({ replica }: Phone) => replica.state.getState().menu;

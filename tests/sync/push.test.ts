@@ -1,13 +1,8 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
-import { addMember, setUpFestival, startTestServer, type TestServer } from "../support/server";
+import { server } from "../support/file-server";
+import { addMember, setUpFestival } from "../support/server";
 import { blockCard, booked, phoneOf, refusal, sell, startApp, takeOver, watchPushes } from "./vendor-phone";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 
 async function till() {
   const festival = await setUpFestival(server);

@@ -1,6 +1,7 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
-import { setUpFestival, startTestServer, type TestServer } from "../support/server";
+import { server } from "../support/file-server";
+import { setUpFestival } from "../support/server";
 import {
   booked,
   hour_ms,
@@ -13,12 +14,6 @@ import {
   watchPushes,
   type Phone,
 } from "./vendor-phone";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 
 async function runningTill() {
   const festival = await setUpFestival(server);

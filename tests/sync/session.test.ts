@@ -1,14 +1,10 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
+import { server } from "../support/file-server";
+import { signInOn } from "../support/handset";
 import { callerAt } from "../support/http";
-import { setUpFestival, startTestServer, type TestServer } from "../support/server";
-import { booked, newPorts, phoneOf, sell, signInOn, startApp, takeOver } from "./vendor-phone";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+import { setUpFestival, startTestServer } from "../support/server";
+import { booked, newPorts, phoneOf, sell, startApp, takeOver } from "./vendor-phone";
 
 describe("the server's address", () => {
   it("is taken as people type it", async () => {

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { openCore, type Core, type CoreOptions } from "@/lib/core";
+import type { Core, CoreOptions } from "@/lib/core";
 import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
+import { startCore } from "@/scripts/rig/start-core";
 import type { MenuItem } from "@/shared/schemas/stall-work";
 import type { CardWrite } from "@/shared/schemas/transactions";
 
+import { signInOn } from "../support/handset";
 import { cardUid, pay, sale } from "../support/sales";
 import type { Festival, Member, Reachable } from "../support/server";
 
@@ -21,16 +23,8 @@ export function newPorts(more: Partial<Parameters<typeof fakePorts>[0]> = {}) {
 }
 
 export async function startApp(server: { url: string }, ports = newPorts(), more: Partial<CoreOptions> = {}) {
-  ports.storage.restart();
-  ports.clock.cancelTimers();
-  const options = { default_server_url: server.url, require_https: false, acknowledged_budget_bytes: 1e7 };
-  return (await openCore(ports, { ...options, ...more })) as Phone;
-}
-
-export async function signInOn(phone: Core, server: Reachable, email: string) {
-  await phone.session.requestCode(email);
-  await phone.session.verifyCode(email, await server.codeFor(email));
-  await phone.session.refreshEvents();
+  const options = { default_server_url: server.url, acknowledged_budget_bytes: 1e7 };
+  return (await startCore(ports, { ...options, ...more })) as Phone;
 }
 
 export async function takeOver(phone: Core, server: Reachable, { user, membership }: Member) {

@@ -29,19 +29,14 @@ async function restoreBackup() {
   server = await startTestServer({ port, storage: { kind: "memory", snapshot: backup } });
 }
 
-function refundInHand() {
-  desk.phone.desk.refund(card.uid, { method: "cash" });
-  return desk.finish(card);
-}
-
 test("a refund without the card that a restore lost is not paid again in hand", async () => {
   await desk.phone.desk.refundWithoutCard(card.uid, "cash");
   await restoreBackup();
-  expect(await refundInHand()).toMatchObject({ decline: { reason: "Card refunded" } });
+  expect(await desk.refund(card)).toMatchObject({ decline: { reason: "Card refunded" } });
 });
 
 test("a refund in hand that a restore lost is not paid again without the card", async () => {
-  await refundInHand();
+  await desk.refund(card);
   await restoreBackup();
   await expect(desk.phone.desk.refundWithoutCard(card.uid, "cash")).rejects.toThrow("nothing is left on it");
 });

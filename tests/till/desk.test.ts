@@ -1,45 +1,14 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { faults, present } from "@/lib/emulator/present";
 import { tap, walkAway } from "@/scripts/rig/operator";
 import type { ClosePolicy, NewEvent } from "@/shared/schemas/events";
 
+import { server } from "../support/file-server";
 import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
-import {
-  createEvent,
-  setUpFestival,
-  startTestServer,
-  type Festival,
-  type TestServer,
-} from "../support/server";
-
-let server: TestServer;
-let festival: Festival;
-let desk: Handset;
-let till: Handset;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  festival = await setUpFestival(server);
-  desk = await Handset.desk(server, festival);
-  till = await Handset.till(server, festival);
-});
-
-const declined = (reason: string) => ({ stage: "declined", decline: { reason } });
-
-function topUp(card: EmulatedTag, amount_minor: number, at = desk, override = false) {
-  at.phone.desk.topUp({ amount_minor, method: "cash", override });
-  return at.finish(card);
-}
-
-function refund(card: EmulatedTag) {
-  desk.phone.desk.refund(card.uid, { method: "cash" });
-  return desk.finish(card);
-}
+import { createEvent } from "../support/server";
+import { declined, desk, festival, till } from "./staff";
 
 async function leaveWithUnconfirmedDebit(card: EmulatedTag, amount_minor: number) {
   till.ringUp(amount_minor);
@@ -78,7 +47,7 @@ test("offline, the desk changes no card", async () => {
   const before = [card.save(), blank.save()];
   desk.ports.network.cut();
 
-  expect(await topUp(card, 100)).toMatchObject(declined("Needs connection"));
+  expect(await desk.topUp(card, 100)).toMatchObject(declined("Needs connection"));
   desk.startLink("Guest B", 100);
   expect(await desk.finish(blank)).toMatchObject(declined("Needs connection"));
   expect([card.save(), blank.save()]).toEqual(before);
@@ -87,7 +56,7 @@ test("offline, the desk changes no card", async () => {
 test("a top-up starts from the card's balance, not the server's", async () => {
   const card = await desk.issue(5000);
   await till.sell(card, 1200);
-  expect(await topUp(card, 1000)).toMatchObject({ result: { balance_minor: 4800 } });
+  expect(await desk.topUp(card, 1000)).toMatchObject({ result: { balance_minor: 4800 } });
 });
 
 test("a debt is paid once, though two desks try and the first has not synced", async () => {
@@ -95,10 +64,10 @@ test("a debt is paid once, though two desks try and the first has not synced", a
   const card = await desk.issue(5000);
   await leaveWithUnconfirmedDebit(card, 1200);
 
-  expect(await topUp(card, 0)).toMatchObject({
+  expect(await desk.topUp(card, 0)).toMatchObject({
     result: { balance_minor: 5000, record: { settles_minor: 1200 } },
   });
-  expect(await topUp(card, 0, second)).toMatchObject({ result: { balance_minor: 5000, record: null } });
+  expect(await second.topUp(card, 0)).toMatchObject({ result: { balance_minor: 5000, record: null } });
   expect(await books()).toMatchObject({ paid_in_minor: 5000, on_cards_minor: 5000, owed_minor: 0 });
 });
 
@@ -110,8 +79,8 @@ test("a debt is withheld while a till's record is missing, unless the admin over
   await synced.phone.sync.now();
   await offline.sell(card, 100);
 
-  expect(await topUp(card, 0)).toMatchObject({ result: { balance_minor: 3600, withheld_minor: 1200 } });
-  expect(await topUp(card, 0, desk, true)).toMatchObject({
+  expect(await desk.topUp(card, 0)).toMatchObject({ result: { balance_minor: 3600, withheld_minor: 1200 } });
+  expect(await desk.topUp(card, 0, { override: true })).toMatchObject({
     result: { balance_minor: 4800, withheld_minor: 0 },
   });
 });
@@ -122,14 +91,14 @@ test("a copy that is behind its chain is refused and blocked", async () => {
   await till.sell(card, 1200);
   await till.phone.sync.now();
 
-  expect(await refund(copy)).toMatchObject(declined("Card blocked"));
+  expect(await desk.refund(copy)).toMatchObject(declined("Card blocked"));
   await till.phone.sync.now();
   expect(await till.sell(card, 100)).toMatchObject(declined("Card blocked"));
 });
 
 test("a mistaken top-up is reversed once", async () => {
   const card = await desk.issue(5000);
-  const mistake = await topUp(card, 2000);
+  const mistake = await desk.topUp(card, 2000);
   if (mistake.stage !== "done") throw new Error("The top-up failed");
 
   for (const outcome of [{ result: { balance_minor: 5000 } }, declined("Refused")]) {
@@ -143,14 +112,14 @@ test("a refund pays the balance and what is owed, once, and waits for an unblock
   const card = await desk.issue(2300);
   await leaveWithUnconfirmedDebit(card, 300);
   await desk.phone.desk.block(card.uid);
-  expect(await refund(card)).toMatchObject(declined("Card blocked"));
+  expect(await desk.refund(card)).toMatchObject(declined("Card blocked"));
   await desk.phone.desk.unblock(card.uid);
 
-  expect(await refund(card)).toMatchObject({
+  expect(await desk.refund(card)).toMatchObject({
     result: { record: { amount_minor: -2000, settles_minor: 300 } },
   });
-  expect(await refund(card)).toMatchObject(declined("Card refunded"));
-  expect(await topUp(card, 100)).toMatchObject(declined("Card refunded"));
+  expect(await desk.refund(card)).toMatchObject(declined("Card refunded"));
+  expect(await desk.topUp(card, 100)).toMatchObject(declined("Card refunded"));
   expect(await books()).toMatchObject({ paid_out_minor: 2300, on_cards_minor: 0, owed_minor: 0 });
 });
 
@@ -161,7 +130,7 @@ test("a refund without the card whose reply was lost shows its amount when press
   await expect(desk.phone.desk.refundWithoutCard(card.uid, "cash")).rejects.toThrow("Needs connection");
 
   expect((await desk.phone.desk.refundWithoutCard(card.uid, "cash")).action.amount_minor).toBe(2300);
-  expect(await refund(card)).toMatchObject(declined("Card refunded"));
+  expect(await desk.refund(card)).toMatchObject(declined("Card refunded"));
   expect(await books()).toMatchObject({ paid_out_minor: 2300, unexplained_minor: 0 });
 });
 
@@ -218,7 +187,7 @@ describe("at the next event", () => {
 
   test("a refunded wristband serves a new guest", async () => {
     const card = await desk.issue(2300);
-    await refund(card);
+    await desk.refund(card);
     const next = await nextDesk("refund");
     await next.issue(500, "Guest B", card);
     expect(await books(next)).toMatchObject({ paid_in_minor: 500, on_cards_minor: 500 });
@@ -259,9 +228,9 @@ test("a card whose account a restore lost for good is linked again, and keeps it
   for (const table of ["card_accounts", "desk_actions", "transactions"]) {
     await server.db.query(`delete from ${table} where event_id = $1`, [festival.event.id]);
   }
-  desk = await Handset.desk(server, festival);
-  expect(await refund(card)).toMatchObject(declined("Refused"));
+  const later = await Handset.desk(server, festival);
+  expect(await later.refund(card)).toMatchObject(declined("Refused"));
 
-  await desk.issue(0, "Guest A", card);
-  expect(await refund(card)).toMatchObject({ result: { record: { amount_minor: -5000 } } });
+  await later.issue(0, "Guest A", card);
+  expect(await later.refund(card)).toMatchObject({ result: { record: { amount_minor: -5000 } } });
 });

@@ -1,20 +1,16 @@
 import { getAdapter, type InternalAxiosRequestConfig } from "axios";
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
 
+import { server } from "../support/file-server";
 import { Handset } from "../support/handset";
-import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
+import { setUpFestival, type Festival } from "../support/server";
 
-let server: TestServer;
 let festival: Festival;
 let desk: Handset;
 let card: EmulatedTag;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   festival = await setUpFestival(server);
   desk = await Handset.desk(server, festival);

@@ -1,37 +1,11 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { walkAway } from "@/scripts/rig/operator";
 
-import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
-import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
-
-let server: TestServer;
-let festival: Festival;
-let desk: Handset;
-let till: Handset;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  festival = await setUpFestival(server);
-  desk = await Handset.desk(server, festival);
-  till = await Handset.till(server, festival);
-});
-
-const declined = (reason: string) => ({ stage: "declined", decline: { reason } });
-
-function topUp(card: EmulatedTag, amount_minor: number) {
-  desk.phone.desk.topUp({ amount_minor, method: "cash" });
-  return desk.finish(card);
-}
-
-function refund(card: EmulatedTag) {
-  desk.phone.desk.refund(card.uid, { method: "cash" });
-  return desk.finish(card);
-}
+import { server } from "../support/file-server";
+import { blankTag, landsUnconfirmed } from "../support/handset";
+import { declined, desk, festival, till } from "./staff";
 
 async function accountOf({ uid }: EmulatedTag) {
   await desk.phone.sync.now();
@@ -51,7 +25,7 @@ test("a card that an unconfirmed debit emptied is not refunded in hand after a r
   await till.phone.sync.now();
 
   await desk.phone.desk.refundWithoutCard(card.uid, "cash");
-  expect(await refund(card)).toMatchObject(declined("Card refunded"));
+  expect(await desk.refund(card)).toMatchObject(declined("Card refunded"));
   expect(await paidOut()).toBe(1200);
 });
 
@@ -60,16 +34,16 @@ test("a card refunded in hand is still paid a debt that comes to light later", a
   till.ringUp(1200);
   await till.tap(card, landsUnconfirmed);
   await walkAway(till.phone);
-  await refund(card);
+  await desk.refund(card);
 
   await till.phone.sync.now();
-  expect(await refund(card)).toMatchObject({ result: { record: { settles_minor: 1200 } } });
+  expect(await desk.refund(card)).toMatchObject({ result: { record: { settles_minor: 1200 } } });
   expect(await paidOut()).toBe(5000);
 });
 
 test("a desk whose own refund has not gone up moves nothing without the card", async () => {
   const [card, other] = [await desk.issue(2300), await desk.issue(700, "Guest B")];
-  await refund(card);
+  await desk.refund(card);
   desk.ports.network.chooseFault = ({ url }) => (url === "/sync/push" ? "request_lost" : null);
 
   await expect(desk.phone.desk.refundWithoutCard(card.uid, "cash")).rejects.toThrow(
@@ -93,16 +67,16 @@ test("a refund takes off a top-up that landed unpaid, though a till has yet to s
   await till.phone.sync.now();
   await till.sell(card, 100);
 
-  await refund(card);
+  await desk.refund(card);
   expect(await paidOut()).toBe(800);
 });
 
 test("a card rolled back behind this desk's own top-up is blocked", async () => {
   const card = await desk.issue(5000);
   const rolled_back = card.clone();
-  await topUp(card, 1000);
+  await desk.topUp(card, 1000);
 
-  expect(await refund(rolled_back)).toMatchObject(declined("Card blocked"));
+  expect(await desk.refund(rolled_back)).toMatchObject(declined("Card blocked"));
   expect(await accountOf(card)).toMatchObject({ block_reason: "copied" });
 });
 

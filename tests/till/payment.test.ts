@@ -1,27 +1,12 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { present } from "@/lib/emulator/present";
 import { pressClose, tap, walkAway } from "@/scripts/rig/operator";
 
+import { server } from "../support/file-server";
 import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
-import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
-
-let server: TestServer;
-let festival: Festival;
-let desk: Handset;
-let till: Handset;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
-beforeEach(async () => {
-  festival = await setUpFestival(server);
-  desk = await Handset.desk(server, festival);
-  till = await Handset.till(server, festival);
-});
-
-const declined = (reason: string) => ({ stage: "declined", decline: { reason } });
+import { setUpFestival } from "../support/server";
+import { declined, desk, festival, till } from "./staff";
 
 async function accountOf(uid: string, ...tills: Handset[]) {
   for (const { phone } of [desk, till, ...tills]) await phone.sync.now();

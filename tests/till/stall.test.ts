@@ -1,16 +1,12 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test } from "vitest";
 
+import { server } from "../support/file-server";
 import { Handset } from "../support/handset";
-import { addMember, setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
+import { addMember, setUpFestival, type Festival } from "../support/server";
 
-let server: TestServer;
 let festival: Festival;
 let till: Handset;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
 beforeEach(async () => {
   festival = await setUpFestival(server);
   till = await Handset.till(server, festival);

@@ -9,7 +9,7 @@ import { openPhone } from "@/lib/app-phone";
 import { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { type Interruption, present } from "@/lib/emulator/present";
 import { openDevice } from "@/lib/platform/device";
-import { currentSlot, decodeSlots } from "@/shared/card-format";
+import { slotOn } from "@/scripts/rig/slot-on";
 
 import { nfc } from "./phone";
 
@@ -61,8 +61,7 @@ async function startAt(place: "till" | "desk", menu, first_words: string) {
     phone,
     guest_a,
     guest_c,
-    balanceOn: (card) =>
-      currentSlot(decodeSlots(phone.replica.key(), card.uid, card.peek(4, 15))).slot.balance_minor,
+    balanceOn: (card) => slotOn(card, phone.replica.key()).balance_minor,
     /** The clock is fake and the server is real, so time passes only while no request is under way. */
     async awaitServer() {
       do {

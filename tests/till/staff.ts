@@ -1,0 +1,18 @@
+import { beforeEach } from "vitest";
+
+import { server } from "../support/file-server";
+import { Handset } from "../support/handset";
+import { setUpFestival, type Festival } from "../support/server";
+
+/** Importing this gives each of the file's tests a new festival, with a desk and a till at work. */
+export let festival: Festival;
+export let desk: Handset;
+export let till: Handset;
+
+beforeEach(async () => {
+  festival = await setUpFestival(server);
+  desk = await Handset.desk(server, festival);
+  till = await Handset.till(server, festival);
+});
+
+export const declined = (reason: string) => ({ stage: "declined", decline: { reason } });
