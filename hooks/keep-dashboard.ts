@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { startOfMinute } from "date-fns";
+import { startOfMinute } from "date-fns/startOfMinute";
 
 import type { Phone } from "@/lib/phone";
 import type { Unsubscribe } from "@/lib/ports";

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";

@@ -1,5 +1,7 @@
 import { data as currencies } from "currency-codes";
-import { endOfDay, parseISO, startOfDay } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
+import { parseISO } from "date-fns/parseISO";
+import { startOfDay } from "date-fns/startOfDay";
 import { type ReactNode, useState } from "react";
 import { z } from "zod";
 
