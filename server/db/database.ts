@@ -27,11 +27,10 @@ export interface Database {
 
 type TransactionMode = "read committed" | "repeatable read, read only";
 
-const { builtins, getTypeParser, setTypeParser } = pg.types;
-const parseDate = getTypeParser(builtins.TIMESTAMPTZ);
+const { builtins, setTypeParser } = pg.types;
 setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
-setTypeParser(builtins.TIMESTAMPTZ, (text) => parseDate(text).toISOString());
+setTypeParser(builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
 
 /** For fixed SQL on a busy path. Call it once, at the top of a module. */
 export function prepared(text: string): Statement {
@@ -53,6 +52,26 @@ export async function withConnection<Result>(
 
 type Send = (query: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
 
+/**
+ * By callback: the promise that node-postgres makes keeps each query's values and rows alive until a full garbage
+ * collection, which costs a long export 100 MB.
+ */
+async function sendOn(
+  client: pg.PoolClient,
+  query: pg.QueryConfig,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
+  try {
+    return await new Promise((resolve, reject) =>
+      client.query({ ...query, values }, (error, result) => (error ? reject(error) : resolve(result))),
+    );
+  } catch (error) {
+    // Leads to the caller, rather than to the socket.
+    Error.captureStackTrace(error as Error);
+    throw error;
+  }
+}
+
 function databaseOver(send: Send, transaction: Database["transaction"]): Database {
   let orm: Database["orm"] | undefined;
   return {
@@ -60,11 +79,7 @@ function databaseOver(send: Send, transaction: Database["transaction"]): Databas
       return (orm ??= drizzle({ client: { query: send } as pg.Client }));
     },
     async query(statement, values) {
-      // A copy, because node-postgres writes the values into the object that it is given.
-      const { rows } = await send(
-        typeof statement === "string" ? { text: statement } : { ...statement },
-        values,
-      );
+      const { rows } = await send(typeof statement === "string" ? { text: statement } : statement, values);
       return rows;
     },
     transaction,
@@ -80,7 +95,7 @@ async function inTransaction<Result>(
   let open = true;
   const tx: Database = databaseOver(
     (query, values) =>
-      open ? client.query(query, values) : Promise.reject(new Error("The transaction has ended")),
+      open ? sendOn(client, query, values) : Promise.reject(new Error("The transaction has ended")),
     (inner) => inner(tx),
   );
   let result: Result;
@@ -100,7 +115,7 @@ async function inTransaction<Result>(
 
 export function databaseOn(pool: pg.Pool): Database {
   return databaseOver(
-    (query, values) => withConnection(pool, (client) => client.query(query, values)),
+    (query, values) => withConnection(pool, (client) => sendOn(client, query, values)),
     (work, mode = "read committed") => withConnection(pool, (client) => inTransaction(client, work, mode)),
   );
 }

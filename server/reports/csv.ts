@@ -23,7 +23,7 @@ const columns = [
 ];
 
 /** For people. The `_minor` columns say the same in whole numbers, which a spreadsheet in any language reads alike. */
-const decimalColumns = new Set<unknown>(["amount", "sales", "topups"]);
+const decimalColumns = new Set(["amount", "sales", "topups"]);
 
 function formatFor(currency: string): Options {
   return {
@@ -34,8 +34,8 @@ function formatFor(currency: string): Options {
     escape_formulas: true,
     cast: {
       boolean: String,
-      number: (value, { column }) =>
-        decimalColumns.has(column) ? decimalText(value, currency) : String(value),
+      number: (value, { index }) =>
+        decimalColumns.has(columns[index]) ? decimalText(value, currency) : String(value),
     },
   };
 }
@@ -45,18 +45,21 @@ function uidAsText(uid: string): string {
   return /^\d+(E\d+)?$/.test(uid) ? uid.replace(/..(?=.)/g, "$&:") : uid;
 }
 
-function lineOf(row: Transaction, currency: string): object {
-  const flows = row.status === "declined" ? noFlows : flowsOf({ ...row, unconfirmed: row.proven });
-  return {
-    ...row,
-    ...flows,
+/** An array, which is much quicker to build and to write than an object with this many fields. */
+function lineOf(row: Transaction, currency: string): unknown[] {
+  const { type, amount_minor, settles_minor, reverses_id, card_seq, proven: unconfirmed } = row;
+  const movement = { type, amount_minor, settles_minor, reverses_id, card_seq, unconfirmed };
+  const flows = row.status === "declined" ? noFlows : flowsOf(movement);
+  const derived: Record<string, unknown> = {
     currency,
-    amount: row.amount_minor,
+    amount: amount_minor,
     sales: flows.sales_minor,
     topups: flows.topups_minor,
     card_uid: uidAsText(row.card_uid),
     items: row.items.map(({ qty, name }) => `${qty} × ${name}`).join(", "),
+    ...flows,
   };
+  return columns.map((column) => derived[column] ?? row[column as keyof Transaction]);
 }
 
 /** `sales_minor` and `topups_minor` add up to the dashboard's, `paid_in_minor` and `paid_out_minor` to the books'. */
