@@ -6,6 +6,7 @@ import { soldItem } from "@/shared/schemas/transactions";
 import type { KeyValueStorage } from "./ports";
 import { mustRead } from "./storage/errors";
 import { parseStored } from "./storage/parse-stored";
+import { inOwnFile } from "./storage/sealed-lines";
 
 const storageKey = "tapline.screen";
 
@@ -43,7 +44,7 @@ export async function openScreenMemory(storage: KeyValueStorage): Promise<Screen
   async function saveLatest(): Promise<void> {
     saving = true;
     const value = saved;
-    await storage.setItem(storageKey, JSON.stringify(value)).catch(() => undefined);
+    await storage.setItem(storageKey, inOwnFile(JSON.stringify(value))).catch(() => undefined);
     saving = false;
     if (saved !== value) void saveLatest();
   }

@@ -23,8 +23,12 @@ export function sealLine(content: object): string {
   return checksumOf(json) + json;
 }
 
+export function inOwnFile(value: string): string {
+  return value.padEnd(min_value_length);
+}
+
 export function joinLines(lines: readonly string[]): string {
-  return [sealLine({ format: storage_format }), ...lines, ""].join("\n").padEnd(min_value_length);
+  return inOwnFile([sealLine({ format: storage_format }), ...lines, ""].join("\n"));
 }
 
 /** Throws on a format that this release doesn't know, so that it is never overwritten. */

@@ -184,6 +184,13 @@ test("a sale stored just before the app died gets its green screen at start-up, 
   expect(await till.finish(card)).toMatchObject({ stage: "done", result: { balance_minor: 5000 } });
 });
 
+test("a sale writes no value so short that iOS would rewrite its shared file for it", async () => {
+  await till.sell(await desk.issue(5000), 1200);
+  const { values } = till.ports.storage;
+  expect(values.has("tapline.screen")).toBe(true);
+  expect([...values].filter(([, value]) => value.length <= 1024)).toEqual([]);
+});
+
 test("NFC switched off makes no record, and the charge goes on when it is back", async () => {
   const card = await desk.issue(5000);
   till.reader.state.setState("off");
