@@ -3,6 +3,7 @@ import { getTableColumns } from "drizzle-orm";
 import { transactions } from "@/drizzle/schema/transactions";
 
 import { prepared } from "../db/database";
+import type { LedgerRow } from "./rows";
 import { noEventTotals, noSales, noStallTotals } from "./totals";
 
 const lanes = 8;
@@ -18,11 +19,16 @@ function addTo(table: string, keys: string[], figures: object, rows: string): st
 }
 
 const { synced_at: _synced_at, ...uploadedColumns } = getTableColumns(transactions);
-const uploaded = Object.keys(uploadedColumns).join(", ");
+export const insertedFields = Object.keys(uploadedColumns) as (keyof LedgerRow)[];
 
+const cells = Object.values(uploadedColumns).map((column, index) =>
+  column.dataType === "json" ? `cells -> ${index}` : `(cells ->> ${index})::${column.getSQLType()}`,
+);
+
+/** Each row is an array of `insertedFields`, which is half the text of an object. */
 export const insertSql = prepared(`
-  insert into transactions (${uploaded}, synced_at)
-  select ${uploaded}, $2 from json_populate_recordset(null::transactions, $1)`);
+  insert into transactions (${insertedFields.join(", ")}, synced_at)
+  select ${cells.join(", ")}, $2 from jsonb_array_elements($1) as cells`);
 
 // In both updates, the `any` condition keeps the look-up on its index, whatever join is chosen.
 export const rejudgeSql = prepared(`

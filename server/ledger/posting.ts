@@ -5,7 +5,7 @@ import type { Reconciled } from "@/shared/reconcile/reconcile";
 import type { Database } from "../db/database";
 import { nextChange } from "../sync/changes";
 import { type Account, accountUpdate } from "./accounts";
-import { insertSql, rejudgeSql, sumsSql } from "./posting-sql";
+import { insertedFields, insertSql, rejudgeSql, sumsSql } from "./posting-sql";
 import { type ChainRow, judgedAs, type LedgerRow } from "./rows";
 import { TotalsChange } from "./totals";
 
@@ -76,9 +76,10 @@ export async function post(
 ): Promise<void> {
   const verdicts = new Map(restatements.map((card) => [card.after.uid, card.verdicts]));
   const rows = added.map((row) => withVerdict(row, verdicts.get(row.card_uid)?.get(row)));
+  const cells = rows.map((row) => insertedFields.map((field) => row[field]));
   // The database inserts the rows while this process works out the rest.
   await Promise.all([
-    rows.length > 0 && tx.query(insertSql, [JSON.stringify(rows), now.toISOString()]),
+    rows.length > 0 && tx.query(insertSql, [JSON.stringify(cells), now.toISOString()]),
     carryThrough(tx, event_id, rows, restatements, now),
   ]);
 }

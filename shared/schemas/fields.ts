@@ -17,14 +17,20 @@ export const mark = z
   .regex(/^[0-9a-fA-F]{6}$/, "must be six hex digits")
   .toLowerCase();
 
+const end_of_time_ms = Date.UTC(9999, 0);
+
+function isStorableTime(at_ms: number): boolean {
+  return at_ms >= 0 && at_ms < end_of_time_ms;
+}
+
 /** Comes out in UTC with milliseconds, so that two times compare as strings. */
 export const timestamp = z.iso
   .datetime({ offset: true, error: "must be an ISO 8601 time with a zone", abort: true })
-  .refine((time) => Date.parse(time) >= 0 && Date.parse(time) < Date.UTC(9999, 0), {
+  .refine((time) => isStorableTime(Date.parse(time)), {
     error: "must be between the years 1970 and 9998",
     abort: true,
   })
-  .overwrite((time) => new Date(time).toISOString());
+  .overwrite((time) => (/\.\d{3}Z$/.test(time) ? time : new Date(time).toISOString()));
 
 export const minor = z
   .int("must be a whole number of minor units")
