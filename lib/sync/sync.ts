@@ -106,7 +106,9 @@ export function createSync({
         outbox.onEntry(soon),
         ports.network.onChange(soon),
         store.state.subscribe((now, before) => {
-          if (now.user !== before.user || now.server_url !== before.server_url) soon();
+          // The admins' list of tills must have a phone from the moment it can sell.
+          const entered = now.workplace !== null && now.workplace !== before.workplace;
+          if (entered || now.user !== before.user || now.server_url !== before.server_url) soon();
         }),
         scheduler.start(),
       ];

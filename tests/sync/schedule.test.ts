@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { server } from "../support/file-server";
-import { setUpFestival } from "../support/server";
+import { createEvent, setUpFestival } from "../support/server";
 import {
   booked,
   hour_ms,
@@ -37,6 +37,19 @@ async function nextWait(phone: Phone) {
 }
 
 describe("a running till", () => {
+  it("reports to the admins as soon as it enters an event", async () => {
+    const { festival, phone, stop } = await runningTill();
+    const { admin, vendor } = festival;
+    const { id: event_id } = await createEvent(admin);
+    const { id: stall_id } = await admin.call("createStall", { event_id, name: "Food Truck" });
+    await admin.call("invite", { event_id, invited_email: vendor.user.email, role: "vendor", stall_id });
+    await phone.session.refreshEvents();
+    await phone.session.enter(event_id, "vendor", stall_id);
+    await syncEnds(phone);
+    stop();
+    expect((await admin.call("listTills", { event_id })).tills).toMatchObject([{ stall_name: "Food Truck" }]);
+  });
+
   it("syncs after each sale and every 30 s, until it is stopped", async () => {
     const { festival, phone, stop } = await runningTill();
     const ids = await sell(phone, 20);
