@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 
 import { build } from "esbuild";
-import { chromium } from "playwright-core";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from "vitest";
+
+import { launchChromium } from "./support/chromium";
 
 /** lib/platform's web side, on a page that is served over plain HTTP as on a site network. Playwright answers every request. */
 const origin = "http://tapline.test";
@@ -29,7 +30,7 @@ beforeAll(async () => {
     logLevel: "error",
   });
   script = outputFiles[0].text;
-  browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium" });
+  browser = await launchChromium();
 });
 afterAll(() => browser.close());
 
