@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { build } from "esbuild";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from "vitest";
 
-import { launchChromium } from "./support/chromium";
+import { launchChromium } from "@/scripts/rig/launch-chromium";
 
 /** lib/platform's web side, on a page that is served over plain HTTP as on a site network. Playwright answers every request. */
 const origin = "http://tapline.test";

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { setUpFestival } from "../support/server";
+import { setUpFestival } from "@/scripts/rig/server";
+
 import { Grounds, openCard, openFromEventTab, openRow, seeFact } from "./support/organiser";
 import { setUpStage } from "./support/stage";
 import { dismissVerdict, flipSwitch, tapBlankWristband, tapWristband } from "./support/wristbands";

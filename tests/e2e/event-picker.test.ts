@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { setUpFestival, signIn } from "../support/server";
+import { setUpFestival, signIn } from "@/scripts/rig/server";
+
 import { setUpStage } from "./support/stage";
 
 const stage = setUpStage();

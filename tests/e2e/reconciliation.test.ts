@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 
+import { Handset, landsUnconfirmed } from "@/scripts/rig/handset";
 import { walkAway } from "@/scripts/rig/operator";
 
-import { Handset, landsUnconfirmed } from "../support/handset";
 import { Grounds, openFromEventTab, openRow, seeFact, seeFigure } from "./support/organiser";
 import { setUpStage } from "./support/stage";
 import { dismissVerdict, tapWristband } from "./support/wristbands";

@@ -3,9 +3,10 @@ import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
 import { expect, it } from "vitest";
 
+import { Handset } from "@/scripts/rig/handset";
+import { addMember, setUpFestival } from "@/scripts/rig/server";
+
 import { writeAfter } from "../support/card-writes";
-import { Handset } from "../support/handset";
-import { addMember, setUpFestival } from "../support/server";
 import { Grounds, openFromEventTab, openRow, seeFact, seeFigure } from "./support/organiser";
 import { setUpStage } from "./support/stage";
 

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { newEmail, setUpFestival } from "../support/server";
+import { newEmail, setUpFestival } from "@/scripts/rig/server";
+
 import { setUpStage } from "./support/stage";
 
 const stage = setUpStage();

@@ -4,9 +4,9 @@ import { expect, it } from "vitest";
 
 import { openOutbox } from "@/lib/outbox/outbox";
 import { MemoryStorage } from "@/scripts/rig/memory-storage";
+import { cardUid, sale } from "@/scripts/rig/sales";
+import { setUpFestival } from "@/scripts/rig/server";
 
-import { cardUid, sale } from "../support/sales";
-import { setUpFestival } from "../support/server";
 import { setUpStage } from "./support/stage";
 
 const stage = setUpStage();

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { createEvent } from "../support/server";
+import { createEvent } from "@/scripts/rig/server";
+
 import { Grounds } from "./support/organiser";
 import { setUpStage } from "./support/stage";
 import { dismissVerdict, flipSwitch, tapWristband } from "./support/wristbands";

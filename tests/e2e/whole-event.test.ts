@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 
-import { newEmail, signIn } from "../support/server";
+import { newEmail, signIn } from "@/scripts/rig/server";
+
 import { openCard, openFromEventTab, openRow, seeFact } from "./support/organiser";
 import { setUpStage } from "./support/stage";
 import { dismissVerdict, tapBlankWristband, tapWristband } from "./support/wristbands";

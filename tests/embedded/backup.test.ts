@@ -3,12 +3,12 @@ import { join } from "node:path";
 
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
+import { callerAt } from "@/scripts/rig/http";
+import { type Festival, type Person, setUpFestival, signIn, startTestServer } from "@/scripts/rig/server";
+import { fromSource, runCommand } from "@/scripts/rig/server-process";
 import { backUp, restore } from "@/server/db/embedded/backup";
 
-import { callerAt } from "../support/http";
 import { scratchDir } from "../support/scratch-dir";
-import { type Festival, type Person, setUpFestival, signIn, startTestServer } from "../support/server";
-import { fromSource, runCommand } from "../support/server-process";
 
 const scratch = scratchDir();
 const DATA_DIR = join(scratch, "data");

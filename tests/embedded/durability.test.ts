@@ -3,10 +3,11 @@ import { join, resolve } from "node:path";
 
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 
-import { callerAt } from "../support/http";
+import { callerAt } from "@/scripts/rig/http";
+import { createEvent, setUpFestival, signIn, startTestServer } from "@/scripts/rig/server";
+import { fromSource, runCommand, startServerProcess } from "@/scripts/rig/server-process";
+
 import { scratchDir } from "../support/scratch-dir";
-import { createEvent, setUpFestival, signIn, startTestServer } from "../support/server";
-import { fromSource, runCommand, startServerProcess } from "../support/server-process";
 
 const scratch = scratchDir();
 // Deeper than a socket's path may be, and its parents don't exist yet.

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { migratedSnapshot } from "../support/empty-database";
-import { startTestServer, type TestServer } from "../support/server";
+import { migratedSnapshot } from "@/scripts/rig/empty-database";
+import { startTestServer, type TestServer } from "@/scripts/rig/server";
 
 let server: TestServer;
 beforeAll(async () => {

@@ -4,11 +4,10 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { version } from "@/package.json";
+import { Handset, landsUnconfirmed } from "@/scripts/rig/handset";
 import { walkAway } from "@/scripts/rig/operator";
+import { setUpFestival, startTestServer } from "@/scripts/rig/server";
 import { backUp } from "@/server/db/embedded/backup";
-
-import { Handset, landsUnconfirmed } from "../support/handset";
-import { setUpFestival, startTestServer } from "../support/server";
 
 async function main() {
   const folder = join("tests/fixtures", version);

@@ -10,11 +10,11 @@ import { present } from "@/lib/emulator/present";
 import { assemblePhone } from "@/lib/phone";
 import { fakePorts } from "@/scripts/rig/fake-ports";
 import { tap } from "@/scripts/rig/operator";
+import { signIn, startTestServer } from "@/scripts/rig/server";
 import { startCore } from "@/scripts/rig/start-core";
 import { restore } from "@/server/db/embedded/backup";
 
 import { scratchDir } from "../support/scratch-dir";
-import { signIn, startTestServer } from "../support/server";
 
 const scratch = scratchDir();
 

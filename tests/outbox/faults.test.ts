@@ -6,8 +6,8 @@ import type { Outbox } from "@/lib/outbox/outbox";
 import { giveUpUnreadable } from "@/lib/storage/give-up-unreadable";
 import { sealLine } from "@/lib/storage/sealed-lines";
 import { MemoryStorage } from "@/scripts/rig/memory-storage";
+import { cardUid, pay, sale, shiftEntry } from "@/scripts/rig/sales";
 
-import { cardUid, pay, sale, shiftEntry } from "../support/sales";
 import { acknowledgeAll, idsIn, sell, start } from "./till-outbox";
 
 const basket = Array.from({ length: 60 }, () => ({ item_id: null, name: "Lager", qty: 1, price_minor: 20 }));

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 
 import { MemoryStorage } from "@/scripts/rig/memory-storage";
+import { cardUid, pay, sale, shiftEntry, someTill } from "@/scripts/rig/sales";
 
-import { cardUid, pay, sale, shiftEntry, someTill } from "../support/sales";
 import { acknowledgeAll, idsIn, sell, start } from "./till-outbox";
 
 const { event_id } = someTill;

@@ -1,7 +1,6 @@
 import { openOutbox, type Outbox } from "@/lib/outbox/outbox";
 import type { MemoryStorage } from "@/scripts/rig/memory-storage";
-
-import { cardUid, pay, sale } from "../support/sales";
+import { cardUid, pay, sale } from "@/scripts/rig/sales";
 
 export function start(storage: MemoryStorage, acknowledged_budget_bytes = 1_000_000) {
   storage.restart();

@@ -6,10 +6,11 @@ import { promisify } from "node:util";
 
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
-import { callerAt } from "../support/http";
+import { callerAt } from "@/scripts/rig/http";
+import { runCommand, startServerProcess } from "@/scripts/rig/server-process";
+
 import { newLedger } from "../support/ledger";
 import { scratchDir } from "../support/scratch-dir";
-import { runCommand, startServerProcess } from "../support/server-process";
 
 const scratch = scratchDir();
 const install_timeout_ms = 20 * 60_000;

@@ -1,7 +1,6 @@
+import { Handset } from "@/scripts/rig/handset";
 import { seededRandom } from "@/scripts/rig/seeded-random";
-
-import { Handset } from "../support/handset";
-import { addMember, type Person, type TestServer } from "../support/server";
+import { addMember, type Person, type TestServer } from "@/scripts/rig/server";
 
 const round_minutes = 20;
 

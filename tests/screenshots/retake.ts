@@ -1,9 +1,10 @@
 import { resolve } from "node:path";
 
+import { launchChromium } from "@/scripts/rig/launch-chromium";
+import { signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
+
 import { BrowserPhone } from "../e2e/support/browser-phone";
-import { launchChromium } from "../e2e/support/chromium";
 import { dismissVerdict, flipSwitch, tapWristband } from "../e2e/support/wristbands";
-import { signIn, startTestServer, type TestServer } from "../support/server";
 import { tradeForHours } from "./busy-afternoon";
 
 /** Retakes the README's pictures from the web build, at a practice event on a summer Saturday. */

@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
+import { type Caller, callerAt } from "@/scripts/rig/http";
+import { addMember, setUpFestival, signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
 import { type RouteName, routes } from "@/shared/routes";
 
-import { type Caller, callerAt } from "../support/http";
 import { type Ledger, newLedger } from "../support/ledger";
 import { fingerprint, sampleRequests } from "../support/sample-requests";
-import { addMember, setUpFestival, signIn, startTestServer, type TestServer } from "../support/server";
 
 /** What each outsider is told by a route that is for admins only. */
 const refusals = {

@@ -1,13 +1,13 @@
 import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
 import { limits } from "@/shared/limits";
 import { type RouteName, routes } from "@/shared/routes";
 import { errorReply } from "@/shared/schemas/fields";
 
 import { type Ledger, newLedger } from "../support/ledger";
 import { fingerprint, sampleRequests } from "../support/sample-requests";
-import { signIn, startTestServer, type TestServer } from "../support/server";
 
 const cursorOf = (key) => Buffer.from(key).toString("base64url");
 const noId = "00000000-0000-0000-0000-000000000000";

@@ -1,10 +1,11 @@
 import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
+import { startTestServer, type TestServer } from "@/scripts/rig/server";
+
 import { atMinute, inAnyBatches, troubledWrites } from "../support/card-writes";
 import { newLedger, newUid } from "../support/ledger";
 import { type CardHistory, expectAsFromScratch } from "../support/recomputation";
-import { startTestServer, type TestServer } from "../support/server";
 
 let server: TestServer;
 let minute = 0;

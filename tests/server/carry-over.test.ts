@@ -1,8 +1,9 @@
 import { expect, it } from "vitest";
 
+import { addMember, createEvent } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
 import { ledgerAt, newLedger } from "../support/ledger";
-import { addMember, createEvent } from "../support/server";
 
 async function twoSummers(details = {}) {
   const last = await newLedger(server);

@@ -1,8 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
+import { startTestServer, type TestServer } from "@/scripts/rig/server";
 import { prepared } from "@/server/db/database";
-
-import { startTestServer, type TestServer } from "../support/server";
 
 let server: TestServer;
 beforeAll(async () => {

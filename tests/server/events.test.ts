@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 
+import { createEvent, setUpFestival, signIn } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { createEvent, setUpFestival, signIn } from "../support/server";
 
 describe("an event", () => {
   test("makes its maker its admin, and never shows its card key", async () => {

@@ -1,8 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { type Festival, setUpFestival, startTestServer, type TestServer } from "@/scripts/rig/server";
 import { limits } from "@/shared/limits";
-
-import { type Festival, setUpFestival, startTestServer, type TestServer } from "../support/server";
 
 const allowed = 40;
 let server: TestServer;

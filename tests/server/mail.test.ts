@@ -4,10 +4,9 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { createEvent, type Reachable, signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
 import { createLog } from "@/server/config/log";
 import { smtpMailer } from "@/server/mail/smtp";
-
-import { createEvent, type Reachable, signIn, startTestServer, type TestServer } from "../support/server";
 
 const inbox: { to: string[]; message: string }[] = [];
 const logged: string[] = [];

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, test } from "vitest";
 
+import { addMember, newEmail, setUpFestival, signIn } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { addMember, newEmail, setUpFestival, signIn } from "../support/server";
 
 const ownMembership = async (person) => (await person.call("listEvents", {})).events[0].memberships[0];
 

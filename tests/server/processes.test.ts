@@ -1,10 +1,9 @@
 import { expect, onTestFinished, test } from "vitest";
 
+import { emptyDatabase } from "@/scripts/rig/empty-database";
+import { callerAt } from "@/scripts/rig/http";
+import { newEmail, signIn, startTestServer } from "@/scripts/rig/server";
 import { limits } from "@/shared/limits";
-
-import { emptyDatabase } from "../support/empty-database";
-import { callerAt } from "../support/http";
-import { newEmail, signIn, startTestServer } from "../support/server";
 
 test.runIf(process.env.TEST_DATABASE_URL)(
   "servers that start together on one PostgreSQL act as one",

@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, it } from "vitest";
 
+import { callerAt } from "@/scripts/rig/http";
+
 import { atMinute, writeAfter } from "../support/card-writes";
 import { server } from "../support/file-server";
-import { callerAt } from "../support/http";
 import { newLedger, newUid, type Upload } from "../support/ledger";
 
 describe("a till's upload", () => {

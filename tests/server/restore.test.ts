@@ -1,10 +1,11 @@
 import { expect, it, onTestFinished } from "vitest";
 
+import { migratedSnapshot } from "@/scripts/rig/empty-database";
+import { callerAt } from "@/scripts/rig/http";
+import { createEvent, type Person, startTestServer } from "@/scripts/rig/server";
+
 import { writeAfter } from "../support/card-writes";
-import { migratedSnapshot } from "../support/empty-database";
-import { callerAt } from "../support/http";
 import { type Ledger, ledgerAt, newLedger, newUid } from "../support/ledger";
-import { createEvent, type Person, startTestServer } from "../support/server";
 
 async function startFrom(snapshot: Blob) {
   const server = await startTestServer({ storage: { kind: "memory", snapshot } });

@@ -1,10 +1,10 @@
 import { describe, expect, test } from "vitest";
 
+import { callerAt } from "@/scripts/rig/http";
+import { newEmail, setUpFestival, signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
 import { limits } from "@/shared/limits";
 
 import { server } from "../support/file-server";
-import { callerAt } from "../support/http";
-import { newEmail, setUpFestival, signIn, startTestServer, type TestServer } from "../support/server";
 
 const minutes = 60_000;
 const days = 24 * 60 * minutes;

@@ -3,13 +3,13 @@ import pg from "pg";
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { Refused } from "@/lib/api/errors";
+import { emptyDatabase } from "@/scripts/rig/empty-database";
+import { callerAt } from "@/scripts/rig/http";
+import { startServerProcess } from "@/scripts/rig/server-process";
 
 import { troubledWrites, writeAfter } from "../support/card-writes";
-import { emptyDatabase } from "../support/empty-database";
-import { callerAt } from "../support/http";
 import { newLedger, newUid, type Upload } from "../support/ledger";
 import { type CardHistory, expectAsFromScratch } from "../support/recomputation";
-import { startServerProcess } from "../support/server-process";
 
 async function startTwoServers() {
   const { storage, remove } = await emptyDatabase();

@@ -3,8 +3,9 @@ import { join } from "node:path";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { startTestServer, type TestServer } from "@/scripts/rig/server";
+
 import { scratchDir } from "../support/scratch-dir";
-import { startTestServer, type TestServer } from "../support/server";
 
 // A package is often installed below a hidden folder, such as ~/.nvm.
 const web_dir = join(scratchDir(), ".hidden", "web");

@@ -2,11 +2,11 @@ import { randomBytes, randomUUID } from "node:crypto";
 
 import { expect } from "vitest";
 
+import { type Festival, type Person, type Reachable, setUpFestival } from "@/scripts/rig/server";
 import { markOf } from "@/shared/mark";
 import type { PushRequest } from "@/shared/schemas/sync";
 
 import { type Write, writeAfter } from "./card-writes";
-import { type Festival, type Person, type Reachable, setUpFestival } from "./server";
 
 export function newUid() {
   return `04${randomBytes(5).toString("hex").toUpperCase()}AB`;

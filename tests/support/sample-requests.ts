@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
+import { createEvent, newEmail, type TestServer } from "@/scripts/rig/server";
 import type { Database } from "@/server/db/database";
 import { markOf } from "@/shared/mark";
 import type { RouteName } from "@/shared/routes";
 
 import { writeAfter } from "./card-writes";
 import { type Ledger, newUid } from "./ledger";
-import { createEvent, newEmail, type TestServer } from "./server";
 
 type Fields = Record<string, unknown>;
 

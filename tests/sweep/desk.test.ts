@@ -1,4 +1,5 @@
-import type { Handset } from "../support/handset";
+import type { Handset } from "@/scripts/rig/handset";
+
 import { loaded, sweep } from "./sweep";
 
 const topUp = (amount_minor: number) => (desk: Handset) =>

@@ -1,10 +1,9 @@
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { present, type Fault, type PresentedTag } from "@/lib/emulator/present";
 import type { TapState } from "@/lib/tap/tap-state";
+import type { Handset } from "@/scripts/rig/handset";
 import type { WriteFault } from "@/scripts/rig/memory-storage";
 import { tap, walkAway } from "@/scripts/rig/operator";
-
-import type { Handset } from "../support/handset";
 
 export type Mishap = { command: number; fault: Fault | "app_dies" } | { write: number; fault: WriteFault };
 

@@ -3,11 +3,11 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { auth0Timings } from "@/lib/emulator/emulated-tag";
 import { supportedModels, type ModelName } from "@/lib/emulator/models";
 import { faults } from "@/lib/emulator/present";
+import { blankTag, Handset } from "@/scripts/rig/handset";
 import { pressClose, walkAway } from "@/scripts/rig/operator";
 import { seededRandom } from "@/scripts/rig/seeded-random";
+import { setUpFestival, startTestServer, type Festival, type TestServer } from "@/scripts/rig/server";
 
-import { blankTag, Handset } from "../support/handset";
-import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
 import { Scene, type Mishap } from "./scene";
 
 /** A kind of write, at the desk or at a till. */

@@ -1,10 +1,10 @@
 import { describe, expect, it } from "vitest";
 
 import { pullPages } from "@/lib/session/pull-pages";
+import { cardUid } from "@/scripts/rig/sales";
+import { addMember, setUpFestival } from "@/scripts/rig/server";
 
 import { server } from "../support/file-server";
-import { cardUid } from "../support/sales";
-import { addMember, setUpFestival } from "../support/server";
 import {
   blockCard,
   editMenu,

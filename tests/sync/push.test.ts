@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 
+import { addMember, setUpFestival } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { addMember, setUpFestival } from "../support/server";
 import { blockCard, booked, phoneOf, refusal, sell, startApp, takeOver, watchPushes } from "./vendor-phone";
 
 async function till() {

@@ -3,13 +3,19 @@ import { join } from "node:path";
 import { getAdapter } from "axios";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 
+import { migratedSnapshot } from "@/scripts/rig/empty-database";
+import { callerAt } from "@/scripts/rig/http";
+import {
+  addMember,
+  setUpFestival,
+  startTestServer,
+  type Festival,
+  type TestServer,
+} from "@/scripts/rig/server";
 import { backUp, restore } from "@/server/db/embedded/backup";
 import type { Storage } from "@/server/db/store";
 
-import { migratedSnapshot } from "../support/empty-database";
-import { callerAt } from "../support/http";
 import { scratchDir } from "../support/scratch-dir";
-import { addMember, setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
 import {
   blockCard,
   booked,

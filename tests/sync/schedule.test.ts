@@ -1,7 +1,8 @@
 import { describe, expect, it } from "vitest";
 
+import { createEvent, setUpFestival } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { createEvent, setUpFestival } from "../support/server";
 import {
   booked,
   hour_ms,

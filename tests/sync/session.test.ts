@@ -1,9 +1,10 @@
 import { describe, expect, it } from "vitest";
 
+import { signInOn } from "@/scripts/rig/handset";
+import { callerAt } from "@/scripts/rig/http";
+import { setUpFestival, startTestServer } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { signInOn } from "../support/handset";
-import { callerAt } from "../support/http";
-import { setUpFestival, startTestServer } from "../support/server";
 import { booked, newPorts, phoneOf, sell, startApp, takeOver } from "./vendor-phone";
 
 describe("the server's address", () => {

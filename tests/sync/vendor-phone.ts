@@ -2,13 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import type { Core, CoreOptions } from "@/lib/core";
 import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
+import { signInOn } from "@/scripts/rig/handset";
+import { cardUid, pay, sale } from "@/scripts/rig/sales";
+import type { Festival, Member, Reachable } from "@/scripts/rig/server";
 import { startCore } from "@/scripts/rig/start-core";
 import type { MenuItem } from "@/shared/schemas/stall-work";
 import type { CardWrite } from "@/shared/schemas/transactions";
-
-import { signInOn } from "../support/handset";
-import { cardUid, pay, sale } from "../support/sales";
-import type { Festival, Member, Reachable } from "../support/server";
 
 export const minute_ms = 60_000;
 export const hour_ms = 60 * minute_ms;

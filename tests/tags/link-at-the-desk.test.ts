@@ -7,8 +7,8 @@ import { createTagCheck } from "@/lib/tag-check/tag-check";
 import { TagFailure, writePage } from "@/lib/tags/commands";
 import { fakePorts } from "@/scripts/rig/fake-ports";
 import { tap, walkAway } from "@/scripts/rig/operator";
+import { createEvent, newEmail, startTestServer } from "@/scripts/rig/server";
 
-import { createEvent, newEmail, startTestServer } from "../support/server";
 import { blankTag } from "./bench";
 
 const cash = { amount_minor: 5000, method: "cash" };

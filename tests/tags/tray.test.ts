@@ -6,9 +6,9 @@ import { createTray } from "@/lib/practice/tray";
 import { createMemoryJournal } from "@/lib/tag-check/memory-journal";
 import { TagFailure } from "@/lib/tags/commands";
 import { fakePorts } from "@/scripts/rig/fake-ports";
+import { createEvent, setUpFestival, startTestServer } from "@/scripts/rig/server";
 import { limits } from "@/shared/limits";
 
-import { createEvent, setUpFestival, startTestServer } from "../support/server";
 import { changeBalance, link, summerFest } from "./bench";
 
 let server;

@@ -1,10 +1,9 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
-
-import { migratedSnapshot } from "../support/empty-database";
-import { Handset } from "../support/handset";
-import { setUpFestival, startTestServer, type Festival, type TestServer } from "../support/server";
+import { migratedSnapshot } from "@/scripts/rig/empty-database";
+import { Handset } from "@/scripts/rig/handset";
+import { setUpFestival, startTestServer, type Festival, type TestServer } from "@/scripts/rig/server";
 
 let server: TestServer;
 let festival: Festival;

@@ -2,12 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
 import { faults, present } from "@/lib/emulator/present";
+import { blankTag, Handset, landsUnconfirmed } from "@/scripts/rig/handset";
 import { tap, walkAway } from "@/scripts/rig/operator";
+import { createEvent } from "@/scripts/rig/server";
 import type { ClosePolicy, NewEvent } from "@/shared/schemas/events";
 
 import { server } from "../support/file-server";
-import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
-import { createEvent } from "../support/server";
 import { declined, desk, festival, till } from "./staff";
 
 async function leaveWithUnconfirmedDebit(card: EmulatedTag, amount_minor: number) {

@@ -2,10 +2,10 @@ import { getAdapter, type InternalAxiosRequestConfig } from "axios";
 import { beforeEach, expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
+import { Handset } from "@/scripts/rig/handset";
+import { setUpFestival, type Festival } from "@/scripts/rig/server";
 
 import { server } from "../support/file-server";
-import { Handset } from "../support/handset";
-import { setUpFestival, type Festival } from "../support/server";
 
 let festival: Festival;
 let desk: Handset;

@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 
 import type { EmulatedTag } from "@/lib/emulator/emulated-tag";
+import { blankTag, landsUnconfirmed } from "@/scripts/rig/handset";
 import { walkAway } from "@/scripts/rig/operator";
 
 import { server } from "../support/file-server";
-import { blankTag, landsUnconfirmed } from "../support/handset";
 import { declined, desk, festival, till } from "./staff";
 
 async function accountOf({ uid }: EmulatedTag) {

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 
 import { present } from "@/lib/emulator/present";
+import { blankTag, Handset, landsUnconfirmed } from "@/scripts/rig/handset";
 import { pressClose, tap, walkAway } from "@/scripts/rig/operator";
+import { setUpFestival } from "@/scripts/rig/server";
 
 import { server } from "../support/file-server";
-import { blankTag, Handset, landsUnconfirmed } from "../support/handset";
-import { setUpFestival } from "../support/server";
 import { declined, desk, festival, till } from "./staff";
 
 async function accountOf(uid: string, ...tills: Handset[]) {

@@ -1,8 +1,9 @@
 import { beforeEach } from "vitest";
 
+import { Handset } from "@/scripts/rig/handset";
+import { setUpFestival, type Festival } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { Handset } from "../support/handset";
-import { setUpFestival, type Festival } from "../support/server";
 
 /** Importing this gives each of the file's tests a new festival, with a desk and a till at work. */
 export let festival: Festival;

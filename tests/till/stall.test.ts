@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { Handset } from "@/scripts/rig/handset";
+import { addMember, setUpFestival, type Festival } from "@/scripts/rig/server";
+
 import { server } from "../support/file-server";
-import { Handset } from "../support/handset";
-import { addMember, setUpFestival, type Festival } from "../support/server";
 
 let festival: Festival;
 let till: Handset;

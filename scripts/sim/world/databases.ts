@@ -1,6 +1,6 @@
+import { migratedSnapshot } from "@/scripts/rig/empty-database";
+import type { TestServer } from "@/scripts/rig/server";
 import type { Storage } from "@/server/db/store";
-import { migratedSnapshot } from "@/tests/support/empty-database";
-import type { TestServer } from "@/tests/support/server";
 
 import { createDatabase, startPostgres, type Throwaway } from "../../postgres";
 

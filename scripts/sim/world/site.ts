@@ -1,7 +1,7 @@
 import type { Api } from "@/lib/api/api";
+import { callerAt } from "@/scripts/rig/http";
+import { signIn, startTestServer, type TestServer } from "@/scripts/rig/server";
 import type { Storage } from "@/server/db/store";
-import { callerAt } from "@/tests/support/http";
-import { signIn, startTestServer, type TestServer } from "@/tests/support/server";
 
 import type { Databases } from "./databases";
 

@@ -2,7 +2,8 @@ import { join } from "node:path";
 
 import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
 
-import type { Reachable } from "../../support/server";
+import type { Reachable } from "@/scripts/rig/server";
+
 import { axeFaults, cutOffText, smallTargets } from "./audit";
 
 const screens = {

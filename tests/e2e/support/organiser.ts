@@ -1,10 +1,10 @@
 import { expect } from "vitest";
 
 import { EmulatedTag } from "@/lib/emulator/emulated-tag";
+import { Handset } from "@/scripts/rig/handset";
+import { type Festival, setUpFestival } from "@/scripts/rig/server";
 import type { NewEvent } from "@/shared/schemas/events";
 
-import { Handset } from "../../support/handset";
-import { type Festival, setUpFestival } from "../../support/server";
 import type { BrowserPhone } from "./browser-phone";
 import type { Stage } from "./stage";
 

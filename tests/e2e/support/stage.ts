@@ -3,9 +3,10 @@ import { resolve } from "node:path";
 import type { Browser } from "playwright-core";
 import { afterAll, afterEach, beforeAll, expect } from "vitest";
 
-import { type Festival, startTestServer, type TestServer } from "../../support/server";
+import { launchChromium } from "@/scripts/rig/launch-chromium";
+import { type Festival, startTestServer, type TestServer } from "@/scripts/rig/server";
+
 import { BrowserPhone, type PhoneOptions } from "./browser-phone";
-import { launchChromium } from "./chromium";
 
 export interface Stage {
   /** Set once the tests run. */

@@ -1,5 +1,5 @@
-import { Handset } from "../../support/handset";
-import { setUpFestival, startTestServer } from "../../support/server";
+import { Handset } from "@/scripts/rig/handset";
+import { setUpFestival, startTestServer } from "@/scripts/rig/server";
 
 /**
  * Runs in a process of its own, since the real server can't run inside Jest's React Native. For each menu that it

@@ -5,16 +5,16 @@ import type { ModelName } from "@/lib/emulator/models";
 import { present, type Interruption } from "@/lib/emulator/present";
 import { assemblePhone, type Phone } from "@/lib/phone";
 import type { TapState } from "@/lib/tap/tap-state";
-import { fakePorts, type FakePorts } from "@/scripts/rig/fake-ports";
-import type { Platform } from "@/scripts/rig/memory-storage";
-import { tap, walkAway } from "@/scripts/rig/operator";
-import { seededRandom } from "@/scripts/rig/seeded-random";
-import { slotOn } from "@/scripts/rig/slot-on";
-import { startCore } from "@/scripts/rig/start-core";
 import type { EventKey, Slot } from "@/shared/card-format";
 import type { Membership } from "@/shared/schemas/events";
 
+import { fakePorts, type FakePorts } from "./fake-ports";
+import type { Platform } from "./memory-storage";
+import { tap, walkAway } from "./operator";
+import { seededRandom } from "./seeded-random";
 import type { Festival, Reachable } from "./server";
+import { slotOn } from "./slot-on";
+import { startCore } from "./start-core";
 
 const random = seededRandom(1);
 let handsets_made = 0;
