@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
@@ -23,6 +24,11 @@ export interface Database {
    * of their calls, and those in one `Promise.all` share a round trip.
    */
   transaction<Result>(work: (tx: Database) => Promise<Result>, mode?: TransactionMode): Promise<Result>;
+  /**
+   * Only on `tx`, for a query that has been sent and whose answer the work needn't wait for. The commit follows
+   * it in the same round trip, and the transaction fails if it does.
+   */
+  settleAtCommit(sent: Promise<unknown>): void;
 }
 
 type TransactionMode = "read committed" | "repeatable read, read only";
@@ -72,7 +78,7 @@ async function sendOn(
   }
 }
 
-function databaseOver(send: Send, transaction: Database["transaction"]): Database {
+function databaseOver(send: Send, rest: Pick<Database, "transaction" | "settleAtCommit">): Database {
   let orm: Database["orm"] | undefined;
   return {
     get orm() {
@@ -82,7 +88,7 @@ function databaseOver(send: Send, transaction: Database["transaction"]): Databas
       const { rows } = await send(typeof statement === "string" ? { text: statement } : statement, values);
       return rows;
     },
-    transaction,
+    ...rest,
   };
 }
 
@@ -93,10 +99,14 @@ async function inTransaction<Result>(
 ): Promise<Result> {
   // When one of several branches fails, the others must not carry on outside the transaction.
   let open = true;
+  let unawaited_failure: unknown;
   const tx: Database = databaseOver(
     (query, values) =>
       open ? sendOn(client, query, values) : Promise.reject(new Error("The transaction has ended")),
-    (inner) => inner(tx),
+    {
+      transaction: (inner) => inner(tx),
+      settleAtCommit: (sent) => void sent.catch((error) => (unawaited_failure ??= error)),
+    },
   );
   let result: Result;
   try {
@@ -104,18 +114,23 @@ async function inTransaction<Result>(
     [, result] = await Promise.all([begun, work(tx)]).finally(() => (open = false));
   } catch (error) {
     await client.query("rollback");
-    throw error;
+    // Once a statement has failed, later ones only say that the transaction is aborted.
+    throw unawaited_failure ?? error;
   }
-  // After a failed statement whose error was swallowed, PostgreSQL answers COMMIT with a quiet rollback.
+  // After a failed statement, PostgreSQL answers COMMIT with a quiet rollback.
   const { command } = await client.query("commit");
-  if (command !== "COMMIT")
-    throw new Error("The transaction was rolled back, because a statement in it failed");
-  return result;
+  if (command === "COMMIT") return result;
+  // Answers that came in one packet settle in one turn, in no set order.
+  await setImmediate();
+  throw unawaited_failure ?? new Error("The transaction was rolled back, because a statement in it failed");
 }
 
 export function databaseOn(pool: pg.Pool): Database {
-  return databaseOver(
-    (query, values) => withConnection(pool, (client) => sendOn(client, query, values)),
-    (work, mode = "read committed") => withConnection(pool, (client) => inTransaction(client, work, mode)),
-  );
+  return databaseOver((query, values) => withConnection(pool, (client) => sendOn(client, query, values)), {
+    transaction: (work, mode = "read committed") =>
+      withConnection(pool, (client) => inTransaction(client, work, mode)),
+    settleAtCommit() {
+      throw new Error("There is no commit to wait for outside a transaction");
+    },
+  });
 }

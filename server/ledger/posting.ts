@@ -60,10 +60,8 @@ async function carryThrough(
     blockListMoves ? await nextChange(tx, event_id) : null,
     ...totals.rows().map((list) => JSON.stringify(list)),
   ];
-  await Promise.all([
-    rejudged.length > 0 && tx.query(rejudgeSql, [JSON.stringify(rejudged)]),
-    tx.query(sumsSql, sums),
-  ]);
+  if (rejudged.length > 0) tx.settleAtCommit(tx.query(rejudgeSql, [JSON.stringify(rejudged)]));
+  tx.settleAtCommit(tx.query(sumsSql, sums));
 }
 
 /** The only writer of records, accounts and totals, so that the three can't drift apart. */
@@ -78,10 +76,8 @@ export async function post(
   const rows = added.map((row) => withVerdict(row, verdicts.get(row.card_uid)?.get(row)));
   const cells = rows.map((row) => insertedFields.map((field) => row[field]));
   // The database inserts the rows while this process works out the rest.
-  await Promise.all([
-    rows.length > 0 && tx.query(insertSql, [JSON.stringify(cells), now.toISOString()]),
-    carryThrough(tx, event_id, rows, restatements, now),
-  ]);
+  if (rows.length > 0) tx.settleAtCommit(tx.query(insertSql, [JSON.stringify(cells), now.toISOString()]));
+  await carryThrough(tx, event_id, rows, restatements, now);
 }
 
 const uniqueViolation = "23505";

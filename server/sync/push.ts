@@ -7,10 +7,10 @@ import { pushListOrder, type PushReply } from "@/shared/schemas/sync";
 import { cardWrite, phoneRecord } from "@/shared/schemas/transactions";
 
 import { receiptFault, replayReceipts } from "../cards/receipts";
-import type { Database } from "../db/database";
 import { badRequest } from "../http/errors";
 import type { Context } from "../http/handler";
 import { bookRecords } from "../ledger/book-records";
+import type { Outcome } from "../ledger/outcomes";
 import { inPosting } from "../ledger/posting";
 import { recordFault } from "../ledger/record-rules";
 import { recordRow, unconfirmedRow } from "../ledger/rows";
@@ -46,20 +46,27 @@ export async function push(context: Context<"push">): Promise<PushReply> {
     ...menu.results(await storeMenuEdits(db, event_id, menu.passed)),
   ];
 
+  const reply = (outcomes: Outcome[], held_through: number): PushReply => ({
+    results: [
+      ...results,
+      ...records.results(outcomes),
+      ...unconfirmed.results(outcomes.slice(records.passed.length)),
+    ],
+    held_through,
+    server_time: clock().toISOString(),
+  });
+
   const rows = [...records.passed.map(recordRow), ...unconfirmed.passed.map(unconfirmedRow)];
-  async function book(tx: Database): Promise<Omit<PushReply, "server_time">> {
+  if (rows.length === 0) {
+    // A heartbeat is one statement, and needs no transaction around it.
+    return reply([], await reportTill(db, input, caller.user_id, undefined, clock()));
+  }
+  const booked = await inPosting(db, async (tx) => {
     const outcomes = await bookRecords(tx, event_id, rows, clock());
     const sale = rows.find(({ type }, index) => type === "payment" && outcomes[index].outcome === "stored");
-    return {
-      results: [
-        ...results,
-        ...records.results(outcomes),
-        ...unconfirmed.results(outcomes.slice(records.passed.length)),
-      ],
-      held_through: await reportTill(tx, input, caller.user_id, sale, clock()),
-    };
-  }
-  // A heartbeat is one statement, and needs no transaction around it.
-  const reply = await (rows.length > 0 ? inPosting(db, book) : book(db));
-  return { ...reply, server_time: clock().toISOString() };
+    const held_through = reportTill(tx, input, caller.user_id, sale, clock());
+    tx.settleAtCommit(held_through);
+    return { outcomes, held_through };
+  });
+  return reply(booked.outcomes, await booked.held_through);
 }

@@ -83,6 +83,20 @@ describe("the database, whichever engine runs it", () => {
     expect(await countOf(3)).toBe(0);
   });
 
+  test.each([false, true])(
+    "fails with the cause of an unawaited statement (another follows: %s)",
+    async (follows) => {
+      const hasty = server.db.transaction(async (tx) => {
+        tx.settleAtCommit(tx.query("insert into notes values (5)"));
+        tx.settleAtCommit(tx.query("insert into notes values (5)"));
+        tx.settleAtCommit(tx.query("insert into notes values (6)"));
+        if (follows) await tx.query("select");
+      });
+      await expect(hasty).rejects.toMatchObject({ code: "23505" });
+      expect([await countOf(5), await countOf(6)]).toEqual([0, 0]);
+    },
+  );
+
   test("refuses a write in a read-only transaction", async () => {
     const write = server.db.transaction(
       (tx) => tx.query("insert into notes values (4)"),
