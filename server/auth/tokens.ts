@@ -1,6 +1,7 @@
 import { randomUUID, subtle } from "node:crypto";
 
 import { errors, jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 
 import { limits } from "@/shared/limits";
 import type { User } from "@/shared/schemas/auth";
@@ -43,6 +44,8 @@ export async function createTokens(secret: Buffer, clock: () => Date): Promise<T
     false,
     ["sign", "verify"],
   );
+  /** A signature that held once holds for good, so only the expiry is looked at again. */
+  const verified = new LRUCache<string, Caller>({ max: 10_000 });
   return {
     issue({ id, email }, kind, issued_at_ms) {
       const exp = Math.floor(issued_at_ms / 1000) + lifetime_days[kind] * 24 * 60 * 60;
@@ -50,13 +53,21 @@ export async function createTokens(secret: Buffer, clock: () => Date): Promise<T
       return new SignJWT(claims).setProtectedHeader({ alg: "HS256" }).sign(key);
     },
     async verify(token) {
+      const known = verified.get(token);
+      if (known && clock().getTime() < known.token.expires_at_ms) return known;
       try {
         const { payload } = await jwtVerify<Claims>(token, key, {
           algorithms: ["HS256"],
           currentDate: clock(),
         });
         const { sub, jti, exp, email, kind, issued_at_ms } = payload;
-        return { user_id: sub, email, token: { id: jti, kind, issued_at_ms, expires_at_ms: exp * 1000 } };
+        const caller = {
+          user_id: sub,
+          email,
+          token: { id: jti, kind, issued_at_ms, expires_at_ms: exp * 1000 },
+        };
+        verified.set(token, caller);
+        return caller;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;
