@@ -36,8 +36,6 @@ export type Context<Name extends RouteName> = Services & {
 } & ((typeof routes)[Name]["access"] extends "public" ? unknown : SignedIn);
 
 /** Runs once the input is valid and the route's access rule is met. */
-export type Handler<Name extends RouteName> = (
-  context: Context<Name>,
-) => Promise<RouteReply<Name> | Download>;
+type Handler<Name extends RouteName> = (context: Context<Name>) => Promise<RouteReply<Name> | Download>;
 
 export type Handlers<Names extends RouteName = RouteName> = { [Name in Names]: Handler<Name> };

@@ -37,11 +37,7 @@ function serve(route: Route, handler: AnyHandler, services: Services): RequestHa
 }
 
 /** The only way into a handler, so no route can skip its access rule or its schema. */
-export function mountRoutes(
-  handlers: Handlers,
-  services: Services,
-  limitRate: RequestHandler,
-): Router {
+export function mountRoutes(handlers: Handlers, services: Services, limitRate: RequestHandler): Router {
   const router = Router();
   for (const name of Object.keys(routes) as RouteName[]) {
     const route: Route = routes[name];

@@ -48,7 +48,7 @@ export async function signIn({ site, trace }: World, post: Post, worker: Worker)
 }
 
 /** Dismisses whatever an app that has just started again is showing. */
-export async function clearScreen({ handset }: Post): Promise<void> {
+async function clearScreen({ handset }: Post): Promise<void> {
   while (handset.app.tapper.state.getState().stage !== "idle") await handset.run(walkAway);
 }
 
@@ -76,7 +76,7 @@ export async function getReady(world: World, post: Post): Promise<boolean> {
 }
 
 /** Money records that the Sync queue screen lists. A removed vendor's menu edit is rightly refused for good. */
-export function unsent({ handset }: Post): number {
+function unsent({ handset }: Post): number {
   const { outbox } = handset.app;
   const { pending, failed } = outbox.state.getState();
   if (failed === 0) return pending;
