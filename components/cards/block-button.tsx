@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 
 import { useChange } from "@/hooks/use-api";
 import { useOnline, usePhone } from "@/hooks/use-phone";
+import { isBlocked } from "@/shared/block-reasons";
 import type { CardAccount } from "@/shared/schemas/cards";
 
 import { Button, type ButtonProps } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { toast } from "../ui/toast";
-import { isBlocked } from "./card-status";
 
 type BlockButtonProps = { card: CardAccount } & Pick<ButtonProps, "size" | "className">;
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useMoney } from "@/hooks/use-money";
 import { useOnline, usePhone, useWorkplace } from "@/hooks/use-phone";
 import type { DeskTaps } from "@/hooks/use-desk-taps";
+import { isBlocked } from "@/shared/block-reasons";
 import type { CardAccount } from "@/shared/schemas/cards";
 
 import { TapButton } from "../desk/tap-button";
@@ -14,7 +15,6 @@ import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { ConfirmDialog } from "../ui/confirm-dialog";
 import { BlockButton } from "./block-button";
-import { isBlocked } from "./card-status";
 import { RefundSheet } from "./refund-sheet";
 
 const share = "grow basis-24";

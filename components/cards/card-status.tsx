@@ -16,11 +16,6 @@ const standings: Record<BlockReason | "active" | "carried", { label: string; ton
   replaced: { label: "Replaced", tone: "muted", icon: "swap-horizontal" },
 };
 
-/** A block that an admin can lift. */
-export function isBlocked({ block_reason }: CardAccount): boolean {
-  return block_reason === "blocked" || block_reason === "copied";
-}
-
 export function CardStatus({ card }: { card: CardAccount }): ReactNode {
   const money = useMoney();
   const { block_reason, carried_to_event_id, owed_minor } = card;

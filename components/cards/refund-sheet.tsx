@@ -5,6 +5,7 @@ import type { DeskTaps } from "@/hooks/use-desk-taps";
 import { useLive } from "@/hooks/use-live";
 import { useMoney } from "@/hooks/use-money";
 import { useOnline, usePhone } from "@/hooks/use-phone";
+import { isBlocked } from "@/shared/block-reasons";
 import type { CardAccount } from "@/shared/schemas/cards";
 import type { Method } from "@/shared/schemas/transactions";
 
@@ -21,7 +22,6 @@ import { optionsOf } from "../ui/options";
 import { Sheet } from "../ui/sheet";
 import { EmptyState } from "../ui/states";
 import { BlockButton } from "./block-button";
-import { isBlocked } from "./card-status";
 
 interface RefundSheetProps {
   card: CardAccount;

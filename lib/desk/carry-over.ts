@@ -1,3 +1,4 @@
+import { closedForGood } from "@/shared/block-reasons";
 import type { EventKey } from "@/shared/card-format";
 import { formatMoney } from "@/shared/money";
 import type { CardAccount } from "@/shared/schemas/cards";
@@ -50,14 +51,13 @@ export function createTakeOver(core: Core, { cards, accounts }: DeskParts): Take
     const { from, carries } = await origin(found);
     const card = await accounts.open(tag, await keyOf(from.id));
     const checked = await accounts.check(card);
-    const { block_reason, card_seq } = checked.card;
-    const paid_out = block_reason === "refunded" || block_reason === "replaced";
+    const paid_out = closedForGood(checked.card) !== null;
     if (!paid_out) requireActive(card, checked);
 
     let account: CardAccount | null = null;
     if (!paid_out && carries) {
       // The missing write may be another desk's carry-over, whose money would be left behind.
-      if (card.base.balance_minor === 0 && card_seq < card.base.seq) {
+      if (card.base.balance_minor === 0 && checked.card.card_seq < card.base.seq) {
         throw new Declined(
           "Waiting for another phone",
           `The phone that emptied this card at ${from.name} must sync first.`,

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { closedForGood, isBlocked } from "@/shared/block-reasons";
 import { closingOf } from "@/shared/reconcile/position";
 import type { CardAccount } from "@/shared/schemas/cards";
 
@@ -24,14 +25,10 @@ function requireLinkable(file: CardFile, holder_label: string, unfinished: boole
     throw conflict(`This card is already linked to ${card.holder_label}`, "already_linked");
 }
 
-export function requireNotBlocked({ block_reason }: CardAccount): void {
-  if (block_reason === "blocked" || block_reason === "copied") {
+export function requireNotBlocked(card: CardAccount): void {
+  if (isBlocked(card)) {
     throw conflict("This card is blocked. Unblock it before refunding it", "blocked");
   }
-}
-
-function closedForGood({ block_reason }: CardAccount): "refunded" | "replaced" | null {
-  return block_reason === "refunded" || block_reason === "replaced" ? block_reason : null;
 }
 
 export const deskHandlers: Handlers<
